@@ -1,0 +1,103 @@
+import { hasLetter } from '@mafhoom/common/text/scripts';
+import { ADDRESS_PATTERN } from './addresses';
+import { getScriptCharacterClass } from './languageScripts';
+import { normalizeNumbers } from './normalizeText';
+
+type SpanKind = 'address' | 'emoji' | 'foreignScript' | 'code' | 'number';
+
+/** A part of a sentence that its translation must contain. */
+export interface ProtectedSpan {
+  kind: SpanKind;
+  text: string;
+  index: number;
+}
+
+// ©, ® and ™ are pictographs too, but belong to the words around them.
+const EMOJI = String.raw`(?:[\d#*]\uFE0F?\u20E3|(?![©®™](?!\uFE0F))[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}])`;
+const EMOJI_PATTERN = new RegExp(
+  String.raw`(?:${EMOJI}[\uFE0E\uFE0F\u200D\u{E0020}-\u{E007F}]*)+`,
+  'gu',
+);
+
+// Flight numbers, booking references and IBANs; then 80 m², 10⁶ and 1½, which the models' own
+// NFKC step would turn into other numbers.
+const CODE_PATTERN =
+  /\b(?=[A-Z]{0,33}\d)(?!\d+[A-Z]{0,3}\b)[A-Z\d]{5,34}\b|\b[A-Z]\d{3}\b|(?<![A-Za-z\d])(?:\d[\d.,]{0,15} ?)?[A-Za-z]{0,3}[²³¹⁰⁴-⁹⁻¼-¾⅐-⅞]+/g;
+
+const PHONE_NUMBER = String.raw`(?:\+\d|0\d)\d*(?:[ -]\d{2,}){1,6}`;
+const SPACE_GROUPED_NUMBER = String.raw`\d{1,3}(?: \d{3}(?!\d))+(?:[.,]\d+)?`;
+const PUNCTUATED_NUMBER = String.raw`\d+(?:[.,:/-]\d+)*`;
+const NUMBER_PATTERN = new RegExp(
+  String.raw`${PHONE_NUMBER}(?![.,:/]?\d)|(?:(?<!\S)[-+−.])?\p{Sc}?(?:${SPACE_GROUPED_NUMBER}|${PUNCTUATED_NUMBER})(?:[%\p{Sc}]|(?:s|st|nd|rd|th)\b)?`,
+  'gu',
+);
+// A correct translation may spell out an integer under 100: "2 nights" is ليلتين.
+const SMALL_INTEGER_OR_RANGE = /^[^\d.]*(?:0|[1-9]\d?)(?:-[1-9]\d?)?\D*$/;
+
+function createForeignScriptPattern(language: string): RegExp {
+  const knownScripts = String.raw`${getScriptCharacterClass(language)}\p{Script=Latin}\p{Script=Common}`;
+  const word = String.raw`(?:[^\P{L}${knownScripts}][\p{M}\p{Lm}]*)+`;
+  return new RegExp(String.raw`${word}(?:[ \u200C،、，]{1,2}${word})*`, 'gu');
+}
+
+/** Returns the spans of `sentence` in text order. They do not overlap. */
+export function findProtectedSpans(sentence: string, language: string): ProtectedSpan[] {
+  const patternsByPriority: [SpanKind, RegExp][] = [
+    ['address', ADDRESS_PATTERN],
+    ['emoji', EMOJI_PATTERN],
+    ['foreignScript', createForeignScriptPattern(language)],
+    ['code', CODE_PATTERN],
+    ['number', NUMBER_PATTERN],
+  ];
+  const spans: ProtectedSpan[] = [];
+  let unmatchedText = sentence;
+  for (const [kind, pattern] of patternsByPriority) {
+    unmatchedText = unmatchedText.replace(pattern, (text: string, index: number) => {
+      spans.push({ kind, text, index });
+      return '\n'.repeat(text.length);
+    });
+  }
+  return spans
+    .filter(({ kind, text }) => kind !== 'number' || !SMALL_INTEGER_OR_RANGE.test(text))
+    .sort((a, b) => a.index - b.index);
+}
+
+/** Returns the text before, between and after `spans`: one element more than `spans` has. */
+export function getTextAroundSpans(sentence: string, spans: ProtectedSpan[]): string[] {
+  const startIndexes = [0, ...spans.map(({ index, text }) => index + text.length)];
+  return startIndexes.map((startIndex, index) => sentence.slice(startIndex, spans[index]?.index));
+}
+
+/** Tells whether `sentence` has a letter in the script of `language` outside its spans. */
+export function hasTranslatableText(sentence: string, language: string): boolean {
+  const prose = getTextAroundSpans(sentence, findProtectedSpans(sentence, language)).join('');
+  return hasLetter(prose.replace(new RegExp(`[^${getScriptCharacterClass(language)}]+`, 'gu'), ''));
+}
+
+/** Accepts any thousands separator, either decimal mark, and "9 h 30" for "9:30". */
+function createNumberPattern(numberText: string): RegExp {
+  const source = numberText
+    .replace(/^[^\d.]+|\D+$/g, '')
+    .replace(/(?<=\d)(?<!^0)[., ](?=\d{3}(?!\d))/g, '')
+    .replace(/\d+|\D/g, (token) => {
+      if (/\d/.test(token)) return token.replace(/\B(?=(?:\d{3}){1,6}$)/g, "[.,'\\s]?");
+      return /[.,]/.test(token) ? '[.,]' : '\\D{1,4}';
+    });
+  return new RegExp(String.raw`(?<!\d[.,]?)${source}(?![.,]?\d)`);
+}
+
+function createLiteralPattern(text: string): RegExp {
+  const source = normalizeNumbers(text).replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  return new RegExp(String.raw`(?<!\w)${source}(?![./-]?\w)`);
+}
+
+/** Returns the `spans` that `translation` lacks. A span that occurs twice must be there twice. */
+export function findLostSpans(spans: ProtectedSpan[], translation: string): ProtectedSpan[] {
+  let unmatchedText = normalizeNumbers(translation);
+  return spans.filter(({ kind, text }) => {
+    const pattern = kind === 'number' ? createNumberPattern(text) : createLiteralPattern(text);
+    const isLost = !pattern.test(unmatchedText);
+    unmatchedText = unmatchedText.replace(pattern, '\n');
+    return isLost;
+  });
+}
