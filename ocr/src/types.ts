@@ -10,6 +10,17 @@ export interface Frame {
 export interface TextLine {
   text: string;
   frame: Frame;
+  /** Clockwise rotation of the baseline in radians. Without it, the page's rotation is assumed. */
+  angle?: number;
+}
+
+/** The lines of one image. Their frames are relative to `width` and `height`. */
+export interface RecognizedPage {
+  width: number;
+  height: number;
+  lines: TextLine[];
+  /** False if the time budget ended recognition early, so that lines may be missing. */
+  isComplete: boolean;
 }
 
 /** A sentence, menu row or sign line: the unit that the user selects and translates. */
@@ -27,4 +38,11 @@ export interface GrayImage {
   width: number;
   height: number;
   data: Uint8Array;
+}
+
+/** Opaque 8-bit RGBA, row by row, as in a canvas's `ImageData`. */
+export interface ColorImage {
+  width: number;
+  height: number;
+  data: Uint8ClampedArray;
 }

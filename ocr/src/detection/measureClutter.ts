@@ -1,0 +1,55 @@
+import { getHeight, getWidth, type RotatedBox } from '../geometry';
+import { clampValue, getQuantile } from '../statistics';
+import type { GrayImage } from '../types';
+
+const SAMPLES_PER_ROW = 48;
+const INTERIOR_ROW_FRACTIONS = [0.15, 0.3, 0.4, 0.5, 0.6, 0.7, 0.85];
+const INK_QUANTILE = 0.04;
+const BACKGROUND_QUANTILE = 0.75;
+/** Gray levels between ink and background. */
+const MIN_INK_CONTRAST = 30;
+/** Pixels between the box and the sampled border rows. */
+const BORDER_DISTANCE = 1.5;
+/** Fraction of the ink's contrast by which a background sample may deviate. */
+const BACKGROUND_TOLERANCE = 0.35;
+
+function sampleRows(
+  { width, height, data }: GrayImage,
+  box: RotatedBox,
+  rows: number[],
+  isLight: boolean,
+): Uint8Array {
+  const sin = Math.sin(box.angle);
+  const cos = Math.cos(box.angle);
+  return new Uint8Array(rows.length * SAMPLES_PER_ROW).map((_, index) => {
+    const row = rows[Math.floor(index / SAMPLES_PER_ROW)];
+    const column = box.left + (((index % SAMPLES_PER_ROW) + 0.5) / SAMPLES_PER_ROW) * getWidth(box);
+    const x = clampValue(Math.floor(column * cos - row * sin), 0, width - 1);
+    const y = clampValue(Math.floor(column * sin + row * cos), 0, height - 1);
+    return isLight ? 255 - data[y * width + x] : data[y * width + x];
+  });
+}
+
+/**
+ * Returns the fraction of the rows just above and below `box` that is not background. It is near 0
+ * for text, and high for texture and for the gaps between letters of the opposite polarity.
+ */
+export function measureClutter(image: GrayImage, box: RotatedBox, isLight: boolean): number {
+  const interiorRows = INTERIOR_ROW_FRACTIONS.map(
+    (fraction) => box.top + fraction * getHeight(box),
+  );
+  const interior = sampleRows(image, box, interiorRows, isLight);
+  const background = getQuantile(interior, BACKGROUND_QUANTILE);
+  const inkContrast = background - getQuantile(interior, INK_QUANTILE);
+  if (inkContrast < MIN_INK_CONTRAST) return 1;
+  const border = sampleRows(
+    image,
+    box,
+    [box.top - BORDER_DISTANCE, box.bottom + BORDER_DISTANCE],
+    isLight,
+  );
+  const outliers = border.filter(
+    (value) => Math.abs(value - background) > BACKGROUND_TOLERANCE * inkContrast,
+  );
+  return outliers.length / border.length;
+}
