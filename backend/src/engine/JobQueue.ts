@@ -26,13 +26,19 @@ export class JobQueue {
   private jobs: TranslationJob[] = [];
   private readonly taskCountByModel = new Map<string, number>();
 
-  constructor(private readonly maxPendingCost: number) {}
+  constructor(private readonly maxPendingTokenCount: number) {}
 
   /** Throws QueueFullError. An empty queue accepts a job of any size. */
   addJob(job: TranslationJob): void {
-    const pendingCost = this.jobs.reduce((sum, queuedJob) => sum + queuedJob.pendingCost, 0);
+    const pendingTokenCount = this.jobs.reduce(
+      (sum, queuedJob) => sum + queuedJob.pendingTokenCount,
+      0,
+    );
     const limitFactor = job.pendingBatches.length === 1 ? SHORT_JOB_LIMIT_FACTOR : 1;
-    if (pendingCost > 0 && pendingCost + job.pendingCost > this.maxPendingCost * limitFactor) {
+    if (
+      pendingTokenCount > 0 &&
+      pendingTokenCount + job.pendingTokenCount > this.maxPendingTokenCount * limitFactor
+    ) {
       throw new QueueFullError();
     }
     this.jobs.push(job);
@@ -47,7 +53,7 @@ export class JobQueue {
     const job =
       taskCount % OLDEST_JOB_INTERVAL === 0
         ? jobs[0]
-        : jobs.reduce((a, b) => (b.pendingCost < a.pendingCost ? b : a));
+        : jobs.reduce((a, b) => (b.pendingTokenCount < a.pendingTokenCount ? b : a));
     const [batch] = job.pendingBatches.splice(0, 1);
     return { job, batch };
   }

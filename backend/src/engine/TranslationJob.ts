@@ -16,7 +16,7 @@ export class TranslationJob {
     readonly model: InstalledModel,
     sentences: string[],
   ) {
-    this.pendingBatches = splitIntoBatches(sentences);
+    this.pendingBatches = splitIntoBatches(sentences, model.pair.source);
     this.incompleteBatchCount = this.pendingBatches.length;
     this.result = new Promise((resolve, reject) => {
       this.resolve = resolve;
@@ -24,8 +24,8 @@ export class TranslationJob {
     });
   }
 
-  get pendingCost(): number {
-    return this.pendingBatches.reduce((sum, { cost }) => sum + cost, 0);
+  get pendingTokenCount(): number {
+    return this.pendingBatches.reduce((sum, { tokenCount }) => sum + tokenCount, 0);
   }
 
   recordTranslations(batch: Batch, translations: string[]): void {

@@ -20,7 +20,7 @@ export interface WorkerPoolOptions {
 }
 
 /** About 10 s of work, so that an accepted request completes before its timeout. */
-export const MAX_PENDING_COST_PER_CORE = 13_000;
+export const MAX_PENDING_TOKENS_PER_CORE = 5000;
 
 /** Runs the batches of all requests on a bounded set of workers, each holding one model. */
 export class WorkerPool {
@@ -32,7 +32,7 @@ export class WorkerPool {
 
   constructor(private readonly options: WorkerPoolOptions) {
     const usableCoreCount = Math.min(options.coreCount, options.workerCount);
-    this.queue = new JobQueue(usableCoreCount * MAX_PENDING_COST_PER_CORE);
+    this.queue = new JobQueue(usableCoreCount * MAX_PENDING_TOKENS_PER_CORE);
   }
 
   /** Exempts the last worker of the model from eviction. */

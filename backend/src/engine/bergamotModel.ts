@@ -8,23 +8,32 @@ export type TranslateBatch = (sentences: string[]) => string[];
 const WEIGHTS_ALIGNMENT_BYTES = 256;
 const DEFAULT_ALIGNMENT_BYTES = 64;
 
-const MARIAN_CONFIG = {
-  'beam-size': 1,
-  normalize: 1,
-  'word-penalty': 0,
-  'skip-cost': true,
-  'cpu-threads': 0,
-  workspace: 128,
-  'gemm-precision': 'int8shiftAlphaAll',
-  alignment: 'soft',
-  quiet: true,
-  'quiet-translation': true,
-  'mini-batch-words': 1024,
-  // The caller segments the text: the built-in splitter ignores the Arabic question mark.
-  'ssplit-mode': 'sentence',
-  // The runtime cuts a sentence after this many tokens, even inside a word.
-  'max-length-break': 512,
-};
+/** The runtime cuts a longer sentence, even inside a word. The translator stays well below it. */
+const MAX_SENTENCE_TOKEN_COUNT = 256;
+
+function createConfigYaml(maxLengthFactor: number): string {
+  const config = {
+    'beam-size': 1,
+    normalize: 1,
+    'word-penalty': 0,
+    'skip-cost': true,
+    'cpu-threads': 0,
+    workspace: 128,
+    'gemm-precision': 'int8shiftAlphaAll',
+    alignment: 'soft',
+    quiet: true,
+    'quiet-translation': true,
+    // The caller segments the text: the built-in splitter ignores the Arabic question mark.
+    'ssplit-mode': 'sentence',
+    'max-length-break': MAX_SENTENCE_TOKEN_COUNT,
+    'max-length-factor': maxLengthFactor,
+    // The runtime aborts unless the longest possible output fits into one mini-batch.
+    'mini-batch-words': Math.max(1024, Math.ceil(MAX_SENTENCE_TOKEN_COUNT * maxLengthFactor)),
+  };
+  return Object.entries(config)
+    .map(([key, value]) => `${key}: ${value}\n`)
+    .join('');
+}
 
 /** Reads directly into the WebAssembly heap, which avoids a second copy of the file. */
 async function readAlignedFile(
@@ -57,9 +66,7 @@ export async function loadModel(
   }
   // A shortlist lowers the quality of short translations.
   const noShortlist = new runtime.AlignedMemory(0, DEFAULT_ALIGNMENT_BYTES);
-  const configYaml = Object.entries({ ...MARIAN_CONFIG, 'max-length-factor': maxLengthFactor })
-    .map(([key, value]) => `${key}: ${value}\n`)
-    .join('');
+  const configYaml = createConfigYaml(maxLengthFactor);
   const model = new runtime.TranslationModel(configYaml, weights, noShortlist, vocabularies, null);
   const service = new runtime.BlockingService({ cacheSize: 0 });
 

@@ -1,46 +1,44 @@
+import { estimateTokenCount } from '../translation/tokenBudget';
+
 export interface Batch {
   sentences: string[];
   /** The index of each of `sentences` in the request. */
   indexes: number[];
-  /** Estimated work, in characters of English or Arabic text. */
-  cost: number;
+  /** Estimated number of source tokens, which determines the duration. */
+  tokenCount: number;
 }
 
 /**
- * About 0.3 s of one core, which is how long a short request or an abort can wait for a worker.
- * Larger batches are no faster per sentence.
+ * About four sentences and 0.4 s of one core, which is how long a short request or an abort can
+ * wait for a worker. Batches of twice the size are less than 10% faster.
  */
-export const MAX_BATCH_COST = 500;
+export const MAX_BATCH_TOKEN_COUNT = 200;
 
 /** The end token, and the fixed work per sentence. */
-const SENTENCE_OVERHEAD_COST = 8;
-
-/** A character of these scripts is about as many tokens as three Latin letters. */
-const CJK_CHARACTER = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/gu;
-
-function estimateCost(sentence: string): number {
-  const cjkCharacterCount = sentence.match(CJK_CHARACTER)?.length ?? 0;
-  return SENTENCE_OVERHEAD_COST + sentence.length + 2 * cjkCharacterCount;
-}
+const SENTENCE_OVERHEAD_TOKEN_COUNT = 3;
 
 /**
  * Groups sentences of similar length, because the runtime pads a batch to its longest sentence.
  * The longest come first, so that the workers finish at nearly the same time.
  */
-export function splitIntoBatches(sentences: string[]): Batch[] {
+export function splitIntoBatches(sentences: string[], language: string): Batch[] {
   const entries = sentences
-    .map((sentence, index) => ({ sentence, index, cost: estimateCost(sentence) }))
-    .sort((a, b) => b.cost - a.cost);
+    .map((sentence, index) => ({
+      sentence,
+      index,
+      tokenCount: estimateTokenCount(sentence, language) + SENTENCE_OVERHEAD_TOKEN_COUNT,
+    }))
+    .sort((a, b) => b.tokenCount - a.tokenCount);
 
   const batches: Batch[] = [];
-  for (const { sentence, index, cost } of entries) {
+  for (const { sentence, index, tokenCount } of entries) {
     const batch = batches.at(-1);
-    if (batch && batch.cost + cost <= MAX_BATCH_COST) {
+    if (batch && batch.tokenCount + tokenCount <= MAX_BATCH_TOKEN_COUNT) {
       batch.sentences.push(sentence);
       batch.indexes.push(index);
-      batch.cost += cost;
+      batch.tokenCount += tokenCount;
     } else {
-      batches.push({ sentences: [sentence], indexes: [index], cost });
+      batches.push({ sentences: [sentence], indexes: [index], tokenCount });
     }
   }
   return batches;

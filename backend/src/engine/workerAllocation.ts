@@ -20,21 +20,23 @@ export interface PoolState {
 /** Loading a model takes about as long as this many batches, so fewer justify no extra worker. */
 const MIN_BATCHES_PER_WORKER = 2;
 
-/** The weights of most models are at most this large. Memory use is proportional to the size. */
-const STANDARD_WEIGHTS_BYTE_COUNT = 32_000_000;
+/** Larger weights (Chinese, Japanese, Korean) take about 520 MiB per worker instead of 280 MiB. */
+const MAX_STANDARD_WEIGHTS_BYTE_COUNT = 32_000_000;
 
 function countWorkers(entries: readonly PoolEntry[], model: InstalledModel): number {
   return entries.filter((entry) => entry.model.name === model.name).length;
 }
 
-/** A larger model (Chinese, Japanese, Korean) counts as more than one worker. */
+/** A large model counts as two workers. An empty pool accepts any model. */
 export function hasCapacityFor(
   entries: readonly PoolEntry[],
   model: InstalledModel,
   workerCount: number,
 ): boolean {
   const requiredCapacity = [model, ...entries.map((entry) => entry.model)]
-    .map(({ weightsByteCount }) => Math.max(1, weightsByteCount / STANDARD_WEIGHTS_BYTE_COUNT))
+    .map(({ weightsByteCount }): number =>
+      weightsByteCount > MAX_STANDARD_WEIGHTS_BYTE_COUNT ? 2 : 1,
+    )
     .reduce((sum, capacity) => sum + capacity);
   return entries.length === 0 || requiredCapacity <= workerCount;
 }

@@ -6,6 +6,7 @@ import type { LanguagePair } from '../engine/TranslationEngine';
 export interface InstalledModel {
   /** `<source>-<target>` */
   name: string;
+  pair: LanguagePair;
   weightsPath: string;
   weightsByteCount: number;
   /** One shared vocabulary, or the source and the target vocabulary. */
@@ -35,5 +36,5 @@ export async function findInstalledModel(
   if (!paths.model || !vocabularyPaths.every((path) => path !== undefined)) return undefined;
 
   const { size } = await stat(paths.model);
-  return { name, weightsPath: paths.model, weightsByteCount: size, vocabularyPaths };
+  return { name, pair, weightsPath: paths.model, weightsByteCount: size, vocabularyPaths };
 }
