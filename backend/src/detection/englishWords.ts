@@ -4,7 +4,7 @@ import { PHRASES } from '@mafhoom/common/content/phrases';
 // Chat spellings, which the phrases and the dictionary lack.
 const INFORMAL_WORDS = `hi hey hello bye ok okay yeah yep yup nope thanks thx pls plz sorry wow oops
   lol omg btw idk asap bro dude guys gonna wanna gotta im ive dont cant wont didnt doesnt isnt whats
-  thats youre u ur wifi app`;
+  thats youre u ur wifi app congrats tmrw chat`;
 
 const INFLECTION_SUFFIX = /(?:'(?:s|m|d|re|ve|ll)|n't|s|ed|ing|ly)$/;
 const MIN_STEM_LENGTH = 3;

@@ -20,15 +20,29 @@ const ENGLISH_FUNCTION_WORD = /^(?:the|is|are|was|i|my|you|what|how|does|do|mean
 const KANA = /[\p{Script=Hiragana}\p{Script=Katakana}]/gu;
 // Chinese can quote a Japanese name or use の as decoration.
 const MIN_JAPANESE_KANA_RATIO = 0.1;
-const CHARACTERS_PER_WORD: Partial<Record<Script, number>> = { Han: 1.5, Thai: 4 };
+const HAN_CHARACTERS_PER_WORD = 1.5;
+const THAI_CHARACTERS_PER_WORD = 4;
+const MIN_WORDS_WITHOUT_NAMES = 4;
 const MAX_SAMPLE_WORDS = 60;
 
 /** Latin names and terms are common inside other scripts, so they are weak evidence. */
-function getWordWeight(word: string, script: Script | null): number {
-  if (script !== 'Latin')
-    return word.length / (CHARACTERS_PER_WORD[script ?? 'Latin'] ?? word.length);
+function getLatinWordWeight(word: string): number {
   if (ENGLISH_FUNCTION_WORD.test(word)) return 2;
   return /\p{Lu}/u.test(word) ? 0.25 : 0.6;
+}
+
+function getWordWeight(word: string, script: Script | null): number {
+  switch (script) {
+    case 'Latin':
+      return getLatinWordWeight(word);
+    case 'Han':
+      return word.length / HAN_CHARACTERS_PER_WORD;
+    case 'Thai':
+      return word.length / THAI_CHARACTERS_PER_WORD;
+    default:
+      // A single letter is often a symbol: α, Δ, µ.
+      return word.length === 1 ? 0.2 : 1;
+  }
 }
 
 /** Kana count as Han here, because Japanese mixes them. The null key holds unsupported scripts. */
@@ -47,6 +61,13 @@ function groupWordsByScript(words: string[]): Map<Script | null, string[]> {
 function isJapanese(words: string[]): boolean {
   const text = words.join('');
   return (text.match(KANA) ?? []).length >= text.length * MIN_JAPANESE_KANA_RATIO;
+}
+
+/** Drops capitalized words if enough others remain: "José" and "Zürich" occur in any language. */
+function removeNames(words: string[]): string[] {
+  const otherWords = words.filter((word, index) => index === 0 || !/^\p{Lu}\p{Ll}/u.test(word));
+  const isEnough = otherWords.length >= Math.max(MIN_WORDS_WITHOUT_NAMES, words.length / 2);
+  return isEnough ? otherWords : words;
 }
 
 /** Takes words from the whole text, so that a heading in another language does not decide. */
@@ -78,6 +99,6 @@ export function extractSample(text: string): Sample | null {
   const { script, words } = mainGroup;
   return {
     script: script === 'Han' && isJapanese(words) ? 'Japanese' : script,
-    words: selectEvenly(words).map(normalizeWord),
+    words: selectEvenly(removeNames(words)).map(normalizeWord),
   };
 }

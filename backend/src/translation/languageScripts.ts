@@ -6,16 +6,31 @@ const UNICODE_SCRIPTS: Partial<Record<Script, string[]>> = {
   Hangul: ['Hangul', 'Han'],
 };
 
+function getCharacterClass(script: Script): string {
+  return (UNICODE_SCRIPTS[script] ?? [script]).map((name) => `\\p{Script=${name}}`).join('');
+}
+
 export function getScript(language: string): Script {
   const script = findLanguage(language)?.script;
   if (!script) throw new RangeError('language must be a supported language code.');
   return script;
 }
 
-/** Returns character class contents, for the `u` flag, that match the script of `language`. */
-export function getScriptCharacterClass(language: string): string {
-  const script = getScript(language);
-  return (UNICODE_SCRIPTS[script] ?? [script]).map((name) => `\\p{Script=${name}}`).join('');
+/**
+ * Returns a function that gives the global pattern for a language's script, compiled once.
+ * `createSource` receives the contents of a character class that matches the script.
+ */
+export function defineScriptPattern(
+  createSource: (scriptClass: string) => string,
+): (language: string) => RegExp {
+  const patternsByScript = new Map<Script, RegExp>();
+  return (language) => {
+    const script = getScript(language);
+    const pattern =
+      patternsByScript.get(script) ?? new RegExp(createSource(getCharacterClass(script)), 'gu');
+    patternsByScript.set(script, pattern);
+    return pattern;
+  };
 }
 
 export function isWrittenWithoutSpaces(language: string): boolean {

@@ -10,7 +10,9 @@ const ACRONYMS = new Set(
 );
 // Acronyms when they stand alone, words among other uppercase words.
 const AMBIGUOUS_ACRONYMS = new Set(['AM', 'IT', 'US', 'WHO', 'SAT', 'LED', 'SWIFT']);
-const MAX_UNKNOWN_ACRONYM_LENGTH = 4;
+// The longest unknown word that is taken for an acronym: NASDAQ in prose, but only RUH on a sign.
+const MAX_ACRONYM_LENGTH_IN_PROSE = 6;
+const MAX_ACRONYM_LENGTH_IN_UPPERCASE = 3;
 
 // Excludes codes such as B12 and dotted acronyms such as U.S.
 const UPPERCASE_WORD_PATTERN =
@@ -23,11 +25,10 @@ function isAcronym(word: string, language: string): boolean {
   return ACRONYMS.has(word) || /^(?!(?:MRS?|DR|ST)$)[^AEIOUY]{2,}$/.test(word);
 }
 
-function isOrdinaryWord(word: string, language: string): boolean {
+function isOrdinaryWord(word: string, language: string, maxAcronymLength: number): boolean {
   if (word.length === 1 || isAcronym(word, language) || AMBIGUOUS_ACRONYMS.has(word)) return false;
   return (
-    word.length > MAX_UNKNOWN_ACRONYM_LENGTH ||
-    (language === 'en' && isCommonEnglishWord(word.toLowerCase()))
+    word.length > maxAcronymLength || (language === 'en' && isCommonEnglishWord(word.toLowerCase()))
   );
 }
 
@@ -52,9 +53,11 @@ export function normalizeCase(sentence: string, language: string): string {
   const lowercasedSentence = transformOutsideAddresses(sentence, (prose) =>
     prose.replace(TEXT_WITHOUT_LOWERCASE_WORDS, (run) => {
       const words = run.match(UPPERCASE_WORD_PATTERN) ?? [];
-      const isProse =
-        words.some((word) => isOrdinaryWord(word, language)) ||
-        (!hasLowercase && words.join('').length >= MAX_UNKNOWN_ACRONYM_LENGTH);
+      const maxAcronymLength =
+        hasLowercase && words.length <= 2
+          ? MAX_ACRONYM_LENGTH_IN_PROSE
+          : MAX_ACRONYM_LENGTH_IN_UPPERCASE;
+      const isProse = words.some((word) => isOrdinaryWord(word, language, maxAcronymLength));
       return isProse ? lowercaseWords(run, language) : run;
     }),
   );

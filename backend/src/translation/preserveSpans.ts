@@ -19,7 +19,8 @@ import {
 
 // A longer span costs many tokens, and a model is unlikely to copy it.
 const MAX_INLINE_SPAN_LENGTH = 60;
-const LEADING_PUNCTUATION = /^[\s\p{Terminal_Punctuation}\p{Pe}]*/u;
+const LEADING_PUNCTUATION = /^["']?[\s\p{Terminal_Punctuation}\p{Pe}\p{Pf}]*/u;
+const TRAILING_OPENER = /(?:[\p{Ps}\p{Pi}#]| ["'])$/u;
 
 const convertToAsciiPunctuation = createCharacterMapper({
   '؟': '?',
@@ -46,13 +47,14 @@ function translatePunctuation(punctuation: string, target: string): string {
 function splitAtSpans(sentence: string, spans: ProtectedSpan[], pair: LanguagePair): Segment[] {
   return getTextAroundSpans(sentence, spans).flatMap((fragment, index) => {
     const punctuation = index === 0 ? '' : (LEADING_PUNCTUATION.exec(fragment)?.[0] ?? '');
-    const prose = fragment.slice(punctuation.length);
+    const remainder = fragment.slice(punctuation.length);
+    const prose = index === spans.length ? remainder : remainder.replace(TRAILING_OPENER, '');
     return [
       createLiteral(translatePunctuation(punctuation, pair.target)),
       ...(hasTranslatableText(prose, pair.source)
         ? separateWhitespace(prose)
         : [createLiteral(prose)]),
-      createLiteral(spans[index]?.text ?? ''),
+      createLiteral(remainder.slice(prose.length) + (spans[index]?.text ?? '')),
     ];
   });
 }

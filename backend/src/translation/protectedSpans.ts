@@ -1,6 +1,5 @@
-import { hasLetter } from '@mafhoom/common/text/scripts';
 import { ADDRESS_PATTERN } from './addresses';
-import { getScriptCharacterClass } from './languageScripts';
+import { defineScriptPattern } from './languageScripts';
 import { normalizeNumbers } from './normalizeText';
 
 type SpanKind = 'address' | 'emoji' | 'foreignScript' | 'code' | 'number';
@@ -34,18 +33,22 @@ const NUMBER_PATTERN = new RegExp(
 // A correct translation may spell out an integer under 100: "2 nights" is ليلتين.
 const SMALL_INTEGER_OR_RANGE = /^[^\d.]*(?:0|[1-9]\d?)(?:-[1-9]\d?)?\D*$/;
 
-function createForeignScriptPattern(language: string): RegExp {
-  const knownScripts = String.raw`${getScriptCharacterClass(language)}\p{Script=Latin}\p{Script=Common}`;
-  const word = String.raw`(?:[^\P{L}${knownScripts}][\p{M}\p{Lm}]*)+`;
-  return new RegExp(String.raw`${word}(?:[ \u200C،、，]{1,2}${word})*`, 'gu');
-}
+const getScriptLetterPattern = defineScriptPattern(
+  (scriptClass) => String.raw`(?=\p{L})[${scriptClass}]`,
+);
+
+// Every model's vocabulary has Latin letters.
+const getForeignScriptPattern = defineScriptPattern((scriptClass) => {
+  const word = String.raw`(?:[^\P{L}${scriptClass}\p{Script=Latin}\p{Script=Common}][\p{M}\p{Lm}]*)+`;
+  return String.raw`${word}(?:[ \u200C،、，]{1,2}${word})*`;
+});
 
 /** Returns the spans of `sentence` in text order. They do not overlap. */
 export function findProtectedSpans(sentence: string, language: string): ProtectedSpan[] {
   const patternsByPriority: [SpanKind, RegExp][] = [
     ['address', ADDRESS_PATTERN],
     ['emoji', EMOJI_PATTERN],
-    ['foreignScript', createForeignScriptPattern(language)],
+    ['foreignScript', getForeignScriptPattern(language)],
     ['code', CODE_PATTERN],
     ['number', NUMBER_PATTERN],
   ];
@@ -71,7 +74,7 @@ export function getTextAroundSpans(sentence: string, spans: ProtectedSpan[]): st
 /** Tells whether `sentence` has a letter in the script of `language` outside its spans. */
 export function hasTranslatableText(sentence: string, language: string): boolean {
   const prose = getTextAroundSpans(sentence, findProtectedSpans(sentence, language)).join('');
-  return hasLetter(prose.replace(new RegExp(`[^${getScriptCharacterClass(language)}]+`, 'gu'), ''));
+  return prose.search(getScriptLetterPattern(language)) !== -1;
 }
 
 /** Accepts any thousands separator, either decimal mark, and "9 h 30" for "9:30". */

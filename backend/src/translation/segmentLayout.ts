@@ -1,7 +1,7 @@
 import { splitSentences } from '@mafhoom/common/text/splitSentences';
 import { createLiteral, type Segment, separateWhitespace } from './segments';
 
-const LIST_MARKER = String.raw`[•◦▪●■►·\uF0B7](?!\uFE0F) ?|(?:[-–—*+>#]{1,6}|\(?(?:\d{1,3}(?:\.\d{1,3}){0,3}[.)-]|[a-z]\))) `;
+const LIST_MARKER = String.raw`[•◦▪●■►·\uF0B7](?!\uFE0F) ?|(?:[-–—*+>#]{1,6}|\(?(?:\d{1,3}(?:\.\d{1,3}){0,3}[.)-]|[a-z]\))) |\d{1,2}[.)-](?=[ء-ي])`;
 // WhatsApp writes "[8/1/2027, 9:41 PM] " or "8/1/2027, 21:41 - " before a copied message.
 const CHAT_TIMESTAMP = String.raw`\[\d[\d/.:,، APMapmصم-]{8,28}\] |\d[\d/.]{5,9}[,،] [\d:]{4,8}(?: [APMapmصم]{1,2})? - `;
 const LINE_PREFIX = new RegExp(String.raw`^\s*(?:${CHAT_TIMESTAMP}|${LIST_MARKER})`);

@@ -2,7 +2,7 @@ import { MAX_TEXT_LENGTH } from '@mafhoom/common/api';
 import { splitAtWords } from '@mafhoom/common/text/splitAtWords';
 import type { LanguagePair } from '../engine/TranslationEngine';
 import { TextTooComplexError } from './errors';
-import { getScriptCharacterClass } from './languageScripts';
+import { defineScriptPattern } from './languageScripts';
 import { isolateUntranslatableText } from './preserveSpans';
 
 // Ligatures such as ﷺ expand to several words. Real text does not grow by half.
@@ -13,12 +13,16 @@ const MAX_REQUEST_TOKENS = 14_000;
 const MAX_SENTENCE_TOKENS = 120;
 const MIN_PART_LENGTH = 80;
 const TOKENS_PER_SENTENCE = 2;
-const TOKENS_PER_LETTER = 0.4;
+const TOKENS_PER_LETTER = 0.35;
 // A longer run of letters is not a word of the vocabulary.
 const MAX_WORD_LENGTH = 30;
 
 const SYLLABIC_CHARACTER =
   /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/u;
+
+const getKnownWordPattern = defineScriptPattern(
+  (scriptClass) => String.raw`[${scriptClass}\p{Script=Latin}\p{Lm}]+|\p{P}`,
+);
 
 function estimateWordTokens(word: string): number {
   const isTokenPerCharacter =
@@ -29,10 +33,7 @@ function estimateWordTokens(word: string): number {
 
 /** Errs on the high side. A character outside the vocabulary takes one token per UTF-8 byte. */
 export function estimateTokenCount(sentence: string, language: string): number {
-  const wordPattern = new RegExp(
-    String.raw`[${getScriptCharacterClass(language)}\p{Script=Latin}]+|\p{Terminal_Punctuation}`,
-    'gu',
-  );
+  const wordPattern = getKnownWordPattern(language);
   const words = sentence.match(wordPattern) ?? [];
   const otherCharacters = sentence.replace(wordPattern, '').replaceAll(' ', '');
   return sum(words.map(estimateWordTokens)) + Buffer.byteLength(otherCharacters);

@@ -37,7 +37,8 @@ function translateWithEngine(sentences: string[], context: ModelContext): Promis
 function translateWithMemory(sentences: string[], context: ModelContext): Promise<string[]> {
   const phraseTranslations = sentences.map((sentence) => {
     const translation = findPhraseTranslation(sentence, context.pair);
-    return translation && sentences.length > 1 ? copyFinalStop(sentence, translation) : translation;
+    const needsOwnStop = sentences.length > 1 || sentence.endsWith('!');
+    return translation && needsOwnStop ? copyFinalStop(sentence, translation) : translation;
   });
   return fillMissingTranslations(sentences, phraseTranslations, (unknownSentences) =>
     translateWithEngine(unknownSentences, context),

@@ -7,7 +7,7 @@ export const CLOSERS = `"'”’“»›)\\]}」』）`;
 // Followed by a name or an example, so never at the end of a sentence.
 const LEADING_ABBREVIATIONS = new Set(
   `dr dra mr mrs ms mx prof st mt sr sra srta mme mlle hr fr rev hon gen gov sen rep lt col sgt capt
-  maj eng engr messrs vs cf approx incl excl bzw ca vgl ggf ул им डॉ`.split(/\s+/),
+  maj det eng engr messrs vs cf approx incl excl bzw ca vgl ggf ул им डॉ`.split(/\s+/),
 );
 
 // Abbreviations only if a number follows: "No. 5", but "No. Thank you."
@@ -16,7 +16,7 @@ const NUMBER_ABBREVIATIONS = new Set(
   sept oct nov dec`.split(/\s+/),
 );
 
-// Abbreviations that can also end a sentence.
+// Abbreviations that end a sentence unless lowercase, a bracket or a time zone follows.
 const TRAILING_ABBREVIATIONS = new Set(
   'etc inc ltd co corp jr ave rd dept a.m p.m min oz lb ft'.split(' '),
 );
@@ -25,7 +25,7 @@ const MAX_CONTEXT_LENGTH = 24;
 const LAST_WORD = /[\p{L}\p{M}\p{N}.'’°/@-]*$/u;
 // J, J.K, U.S, e.g, Ph.D, د and أ.د, each without its last full stop.
 const INITIALS = /^(?:\p{L}{1,2}\.)*[\p{Lu}\p{Ll}\p{Script=Arabic}]$/u;
-const UNIT_AFTER_NUMBER = /\p{Nd} (?:[gmlhs]|[مصه]|\p{Script=Arabic}\.\p{Script=Arabic})$/u;
+const UNIT_AFTER_NUMBER = /\p{Nd} (?:[gmlhs]|[مص]|هـ?|\p{Script=Arabic}\.\p{Script=Arabic})$/u;
 const GERMAN_ORDINAL = /\b(?:am|im|vom|zum|der|den|dem) \d{1,2}$/i;
 
 /**
@@ -38,6 +38,7 @@ export function isAbbreviationStop(textBefore: string, textAfter: string): boole
   const lowercaseWord = word.toLowerCase();
   if (LEADING_ABBREVIATIONS.has(lowercaseWord) || GERMAN_ORDINAL.test(context)) return true;
   if (NUMBER_ABBREVIATIONS.has(lowercaseWord) && /^[\p{Nd}+]/u.test(textAfter)) return true;
-  if (TRAILING_ABBREVIATIONS.has(lowercaseWord)) return /^[\p{Ll}(]/u.test(textAfter);
+  if (TRAILING_ABBREVIATIONS.has(lowercaseWord))
+    return /^(?:[\p{Ll}(]|[A-Z]{1,3}T\b|UTC)/u.test(textAfter);
   return INITIALS.test(word) && word !== 'I' && !UNIT_AFTER_NUMBER.test(context);
 }

@@ -5,6 +5,7 @@ import { CLOSERS, isAbbreviationStop, TERMINATORS } from './sentencePunctuation'
 interface Line {
   rawText: string;
   text: string;
+  hasSentenceEnd: boolean;
   isParagraphEnd: boolean;
 }
 
@@ -15,15 +16,17 @@ const UNPUNCTUATED_PROSE_WIDTH = 60;
 const MAX_WRAP_WIDTH = 160;
 // With a proportional font, full lines differ in their character count.
 const MIN_FILL_RATIO = 0.75;
-// The number of following lines in which a wrapped sentence is expected to end.
-const NARROW_LOOKAHEAD = 3;
-const PROSE_LOOKAHEAD = 10;
+// A list of short rows can be that full by chance, so a long narrow sentence needs fuller lines.
+const MIN_NARROW_FILL_RATIO = 0.9;
+const SHORT_SENTENCE_LINE_COUNT = 3;
+const MAX_SENTENCE_LINE_COUNT = 16;
 
 const LINE_BREAKS = /\r\n|[\n\v\f\r\u2028\u2029]/g;
 const PHYSICAL_LINE = /\s*[^\n\v\f\r\u2028\u2029]*\s*/g;
 const SENTENCE_END = new RegExp(`[${TERMINATORS}][${CLOSERS}]{0,3}(?:\\s|$)|[。！？]`);
 const FINAL_PUNCTUATION = new RegExp(`[${TERMINATORS}:：][${CLOSERS}]{0,3}$`);
 const FINAL_EMOJI = /[\u2600-\u27BF\u{1F000}-\u{1FAFF}]\uFE0F?$/u;
+const FINAL_HYPHEN = /\p{Ll}[-\u2010]$/u;
 const FINAL_PRICE = /\p{Nd} ?(?:\p{Sc}|[A-Z]{2,3}|ريال|درهم|دينار|جنيه|ليرة|دولار)?$/u;
 const LIST_MARKER = /^(?:[•◦▪●■►·\uF0B7]|[-–—*+>#]+\s|\(?(?:\p{Nd}{1,3}|\p{L}) ?[.)-]\s)/u;
 // "Name: Sara", and the timestamp or sender that starts a copied chat message.
@@ -36,21 +39,23 @@ function splitPhysicalLines(text: string): Line[] {
   const rawLines = (text.match(PHYSICAL_LINE) ?? []).filter((rawText) => rawText !== '');
   return rawLines.map((rawText, index) => {
     const lineBreaks = rawText.slice(rawText.trimEnd().length).match(LINE_BREAKS) ?? [];
+    const text = removeArabicDiacritics(removeInvisibleCharacters(rawText)).trim();
     return {
       rawText,
-      text: removeArabicDiacritics(removeInvisibleCharacters(rawText)).trim(),
+      text,
+      hasSentenceEnd: SENTENCE_END.test(text),
       isParagraphEnd: lineBreaks.length > 1 || index === rawLines.length - 1,
     };
   });
 }
 
-/** Returns the text of up to `maxCount` lines after `index` in the same paragraph. */
-function getFollowingLines(lines: Line[], index: number, maxCount: number): string[] {
-  const followingLines: string[] = [];
-  for (let offset = 0; offset < maxCount && !lines[index + offset].isParagraphEnd; offset++) {
-    followingLines.push(lines[index + offset + 1].text);
-  }
-  return followingLines;
+/** Returns the lines from `index` to the next sentence end, or none if the paragraph has no end. */
+function getLinesToSentenceEnd(lines: Line[], index: number): string[] {
+  const nextLines = lines.slice(index, index + MAX_SENTENCE_LINE_COUNT);
+  const endIndex = nextLines.findIndex((line) => line.hasSentenceEnd || line.isParagraphEnd);
+  return nextLines[endIndex]?.hasSentenceEnd
+    ? nextLines.slice(0, endIndex + 1).map((line) => line.text)
+    : [];
 }
 
 function isRowBoundary(previousLine: string, line: string, nextLine: string): boolean {
@@ -63,43 +68,53 @@ function isRowBoundary(previousLine: string, line: string, nextLine: string): bo
   );
 }
 
-/** Tells whether the first word of the next line would not have fitted on `line`. */
-function isFullLine(line: string, nextLine: string, previousLine: string): boolean {
+/** Returns the width that `line` would have with the first word of `nextLine`. */
+function getWidthWithNextWord(line: string, nextLine: string): number {
+  return line.length + 1 + nextLine.slice(0, MIN_WRAP_WIDTH).split(' ')[0].length;
+}
+
+function isFullLine(previousLine: string, line: string, nextLine: string): boolean {
   const columnWidth = Math.max(previousLine.length, line.length, nextLine.length);
-  const nextWordLength = nextLine.slice(0, MIN_WRAP_WIDTH).split(' ')[0].length;
-  const filledWidth = line.length + 1 + nextWordLength;
   return (
     line.length >= MIN_WRAP_WIDTH &&
     columnWidth <= MAX_WRAP_WIDTH &&
-    filledWidth >= columnWidth * MIN_FILL_RATIO
+    getWidthWithNextWord(line, nextLine) >= columnWidth * MIN_FILL_RATIO
   );
 }
 
+/** Tells whether the lines from `index` on have the shape of a sentence with final punctuation. */
+function isPunctuatedProse(lines: Line[], index: number): boolean {
+  const sentenceLines = getLinesToSentenceEnd(lines, index);
+  if (sentenceLines.length <= SHORT_SENTENCE_LINE_COUNT) return sentenceLines.length > 0;
+  if (sentenceLines[0].length >= PROSE_WIDTH) return true;
+  const minWidth = Math.max(...sentenceLines.map((line) => line.length)) * MIN_NARROW_FILL_RATIO;
+  return sentenceLines
+    .slice(1)
+    .every((nextLine, offset) => getWidthWithNextWord(sentenceLines[offset], nextLine) >= minWidth);
+}
+
 /** Tells whether the sentence at the end of `lines[index]` continues on the next line. */
-function isWrappedLine(lines: Line[], index: number): boolean {
+function isWrappedLine(lines: Line[], index: number, isPreviousLineWrapped: boolean): boolean {
   if (lines[index].isParagraphEnd) return false;
   const line = lines[index].text;
   const nextLine = lines[index + 1].text;
   const previousLine = index === 0 || lines[index - 1].isParagraphEnd ? '' : lines[index - 1].text;
   if (isRowBoundary(previousLine, line, nextLine)) return false;
 
-  const isFull = isFullLine(line, nextLine, previousLine);
+  const isFull = isFullLine(previousLine, line, nextLine);
   if (FINAL_PUNCTUATION.test(line)) {
     return isFull && line.endsWith('.') && isAbbreviationStop(line.slice(0, -1), nextLine);
   }
-  if (FINAL_CONNECTIVE.test(line)) return true;
+  if (FINAL_CONNECTIVE.test(line) || FINAL_HYPHEN.test(line)) return true;
 
-  const isProseWidth = line.length >= PROSE_WIDTH;
-  const lookahead = isProseWidth ? PROSE_LOOKAHEAD : NARROW_LOOKAHEAD;
-  const isPunctuated = [line, ...getFollowingLines(lines, index, lookahead)].some((text) =>
-    SENTENCE_END.test(text),
-  );
+  const isWide = line.length >= PROSE_WIDTH;
+  const isPunctuated = isPunctuatedProse(lines, index);
   if (/^\p{Ll}/u.test(nextLine) && line.includes(' ')) {
     // A list or chat typed in lowercase has neither capitals nor sentence punctuation.
-    if (isPunctuated || /^\p{Lu}/u.test(line) || (isFull && isProseWidth)) return true;
+    return isPunctuated || /^\p{Lu}/u.test(line) || (isFull && (isWide || isPreviousLineWrapped));
   }
   if (/^\p{Lu}/u.test(nextLine) && /\p{Ll}/u.test(nextLine)) {
-    return isFull && isProseWidth && isPunctuated;
+    return isFull && isPunctuated && (isWide || isPreviousLineWrapped);
   }
   // Without letter case, as in Arabic or ALL CAPS, only the shape of the paragraph is evidence.
   return isFull && (isPunctuated || line.length >= UNPUNCTUATED_PROSE_WIDTH);
@@ -114,8 +129,9 @@ export function splitLogicalLines(text: string): string[] {
   const logicalLines: string[] = [];
   let pendingText = '';
   lines.forEach((line, index) => {
+    const isPreviousLineWrapped = pendingText !== '';
     pendingText += line.rawText;
-    if (isWrappedLine(lines, index)) return;
+    if (isWrappedLine(lines, index, isPreviousLineWrapped)) return;
     logicalLines.push(pendingText);
     pendingText = '';
   });
