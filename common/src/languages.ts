@@ -34,3 +34,17 @@ export function getLanguageDirection(code: string): TextDirection {
   const language = findLanguage(code);
   return language ? getScriptDirection(language.script) : 'ltr';
 }
+
+/** Returns English for Arabic, and Arabic for every other language. */
+export function getPartnerLanguage(code: string): 'ar' | 'en' {
+  return code === 'ar' ? 'en' : 'ar';
+}
+
+export function isArabicOrEnglish(code: string): code is 'ar' | 'en' {
+  return code === 'ar' || code === 'en';
+}
+
+export function isWrittenWithoutSpaces(code: string): boolean {
+  const script = findLanguage(code)?.script;
+  return script === 'Han' || script === 'Japanese';
+}
