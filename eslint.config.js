@@ -67,6 +67,8 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
+      // The app defers the dictionary with an inline require.
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['/content/dictionary$'] }],
       // tsc checks these, and the rules parse every imported package.
       'import/namespace': 'off',
       'import/default': 'off',

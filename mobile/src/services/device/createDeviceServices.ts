@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Clipboard from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { Share } from 'react-native';
+import type { LocaleService, Services } from '../Services';
+import { createProxyClient } from '../translation/proxyClient';
+import { deviceHaptics } from './deviceHaptics';
+import { deviceLayoutDirection } from './deviceLayoutDirection';
+import { createDeviceNetwork } from './deviceNetwork';
+import { createDeviceSpeechOutput } from './deviceSpeechOutput';
+
+export function createDeviceServices(proxyUrl: string): Services {
+  const locale: LocaleService = {
+    getDeviceLocales: () => getLocales().map(({ languageTag }) => languageTag),
+  };
+  return {
+    clipboard: {
+      readText: () => Clipboard.getStringAsync(),
+      writeText: async (text) => void (await Clipboard.setStringAsync(text)),
+    },
+    createId: randomUUID,
+    haptics: deviceHaptics,
+    layoutDirection: deviceLayoutDirection,
+    locale,
+    network: createDeviceNetwork(),
+    proxy: createProxyClient(proxyUrl),
+    share: { shareText: async (message) => void (await Share.share({ message })) },
+    speechOutput: createDeviceSpeechOutput(locale),
+    storage: AsyncStorage,
+  };
+}
