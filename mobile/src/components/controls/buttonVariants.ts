@@ -1,0 +1,13 @@
+import type { ColorName } from '../../theme/tokens';
+
+export const BUTTON_VARIANTS = {
+  filled: { background: 'primary', foreground: 'onPrimary' },
+  tonal: { background: 'primaryContainer', foreground: 'primary' },
+  surface: { background: 'surface', foreground: 'primary' },
+  neutral: { background: 'surfaceInset', foreground: 'text' },
+  active: { background: 'accentContainer', foreground: 'accent' },
+  destructive: { background: 'errorContainer', foreground: 'error' },
+  plain: { background: 'transparent', foreground: 'primary' },
+} as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;
+
+export type ButtonVariant = keyof typeof BUTTON_VARIANTS;
