@@ -1,0 +1,23 @@
+import { randomUUID } from 'node:crypto';
+import type { Services } from '@mafhoom/mobile/src/services/Services';
+import { createProxyClient } from '@mafhoom/mobile/src/services/translation/proxyClient';
+import { STUB_PROXY_URL } from '../stubs/StubProxy';
+import { FakeLayoutDirection } from './FakeLayoutDirection';
+import { FakeNetwork } from './FakeNetwork';
+import { FakeSpeechOutput } from './FakeSpeechOutput';
+import { FakeStorage } from './FakeStorage';
+import { FakeClipboard, FakeHaptics, FakeLocale, FakeShare } from './recordingFakes';
+
+/** A device for screen tests. Its proxy client is the real one, answered by `StubProxy`. */
+export class FakeServices implements Services {
+  readonly clipboard = new FakeClipboard();
+  readonly createId = randomUUID;
+  readonly haptics = new FakeHaptics();
+  readonly layoutDirection = new FakeLayoutDirection();
+  readonly locale = new FakeLocale();
+  readonly network = new FakeNetwork();
+  readonly proxy = createProxyClient(STUB_PROXY_URL);
+  readonly share = new FakeShare();
+  readonly speechOutput = new FakeSpeechOutput();
+  readonly storage = new FakeStorage();
+}

@@ -1,0 +1,11 @@
+import { createDeviceServices } from '@mafhoom/mobile/src/services/device/createDeviceServices';
+import type { Services } from '@mafhoom/mobile/src/services/Services';
+import { previewLayoutDirection } from './previewLayoutDirection';
+
+/** The device adapters wherever they work in a browser, and stand-ins for the rest. */
+export function createPreviewServices(proxyUrl: string): Services {
+  return {
+    ...createDeviceServices(proxyUrl),
+    layoutDirection: previewLayoutDirection,
+  };
+}
