@@ -1,0 +1,52 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  Stack,
+  ThemeProvider,
+  type Theme as NavigationTheme,
+} from 'expo-router';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { InterfaceDirectionView } from '../../../components/layout/InterfaceDirectionView';
+import { ToastHost } from '../../../components/overlays/ToastHost';
+import { useStores } from '../../../state/storeHooks';
+import { useTheme } from '../../../theme/ThemeContext';
+import type { Theme } from '../../../theme/tokens';
+import { useDeviceStatus } from '../logic/useDeviceStatus';
+import { useLaunch } from '../logic/useLaunch';
+
+function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+}
+
+export function RootLayout(): ReactNode {
+  const theme = useTheme();
+  const { stopSpeech } = useStores().speech.getState();
+  const isReady = useLaunch();
+  useDeviceStatus();
+
+  // The native root view shows during rotation.
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={createNavigationTheme(theme)}>
+        <InterfaceDirectionView style={styles.root}>
+          <ToastHost>
+            <Stack screenOptions={{ headerShown: false }} screenListeners={{ state: stopSpeech }} />
+          </ToastHost>
+        </InterfaceDirectionView>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import { AUTO_DETECT, type TranslateRequest } from '@mafhoom/common/api';
+import { findLanguage } from '@mafhoom/common/languages';
+import { countLettersByScript, type Script } from '@mafhoom/common/text/scripts';
+import type { LanguagePair } from './translateState';
+
+/** Low enough for a short Arabic message that names products in Latin letters. */
+const MIN_SOURCE_SCRIPT_SHARE = 0.1;
+const URL_PATTERN = /https?:\/\/\S+/g;
+
+function getScriptShare(letterCounts: Map<Script, number>, language: string): number {
+  const script = findLanguage(language)?.script;
+  let ownCount = 0;
+  let totalCount = 0;
+  for (const [letterScript, count] of letterCounts) {
+    totalCount += count;
+    if (letterScript === script || (script === 'Japanese' && letterScript === 'Han'))
+      ownCount += count;
+  }
+  return totalCount === 0 ? 1 : ownCount / totalCount;
+}
+
+/** Returns the pair to offer if the script of `text` contradicts the picked `source`, else null. */
+export function findScriptMismatch({
+  text,
+  source,
+  target,
+}: TranslateRequest): LanguagePair | null {
+  if (source === AUTO_DETECT || source === target) return null;
+  const letterCounts = countLettersByScript(text.replace(URL_PATTERN, ''));
+  if (getScriptShare(letterCounts, source) >= MIN_SOURCE_SCRIPT_SHARE) return null;
+  return getScriptShare(letterCounts, target) > 0.5
+    ? { source: target, target: source }
+    : { source: AUTO_DETECT, target };
+}

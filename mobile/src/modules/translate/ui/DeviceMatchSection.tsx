@@ -1,0 +1,78 @@
+import { isArabicOrEnglish } from '@mafhoom/common/languages';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import {
+  DictionaryEntryRow,
+  HistoryEntryRow,
+  PhraseRow,
+} from '../../../components/translation/ContentRows';
+import { useFormatters } from '../../../i18n/formatters';
+import { getSourceLanguage, type Translation } from '../../../state/historyEntry';
+import { useHistory } from '../../../state/storeHooks';
+import { findDeviceMatches, findWordEntries } from '../logic/findDeviceMatches';
+import { RowSection } from './RowSection';
+
+export function DeviceMatchSection({
+  text,
+  isOffline,
+}: {
+  text: string;
+  isOffline: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+  const entries = useHistory((state) => state.entries);
+  const { words, phrases, historyEntries } = findDeviceMatches(text, entries);
+
+  if (words.length + phrases.length + historyEntries.length === 0) {
+    return (
+      isOffline && (
+        <EmptyState
+          icon="albums-outline"
+          title={t('translate.noDeviceMatchTitle')}
+          message={t('translate.noDeviceMatchMessage')}
+          action={{
+            label: t('translate.browsePhrases'),
+            onPress: () => router.navigate('/phrases'),
+          }}
+        />
+      )
+    );
+  }
+  return (
+    <RowSection title={t('translate.onThisDevice')}>
+      {words.map((entry) => (
+        <DictionaryEntryRow key={entry.id} entry={entry} />
+      ))}
+      {phrases.map((phrase) => (
+        <PhraseRow key={phrase.id} phrase={phrase} />
+      ))}
+      {historyEntries.map((entry) => (
+        <HistoryEntryRow
+          key={entry.id}
+          entry={entry}
+          caption={`${t('titles.history')} · ${formatDay(entry.createdAt)}`}
+        />
+      ))}
+    </RowSection>
+  );
+}
+
+export function WordSection({ translation }: { translation: Translation }): ReactNode {
+  const { t } = useTranslation();
+  // French "pain" must not show the English entry.
+  const words = isArabicOrEnglish(getSourceLanguage(translation))
+    ? findWordEntries(translation.sourceText)
+    : [];
+  return (
+    words.length > 0 && (
+      <RowSection title={t('translate.onThisDevice')}>
+        {words.map((entry) => (
+          <DictionaryEntryRow key={entry.id} entry={entry} />
+        ))}
+      </RowSection>
+    )
+  );
+}

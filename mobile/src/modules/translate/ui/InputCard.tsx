@@ -1,0 +1,99 @@
+import { AUTO_DETECT, MAX_TEXT_LENGTH } from '@mafhoom/common/api';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Card } from '../../../components/layout/Card';
+import { AppText } from '../../../components/text/AppText';
+import { AppTextInput } from '../../../components/text/AppTextInput';
+import { useSetting } from '../../../state/storeHooks';
+import { SPACING } from '../../../theme/tokens';
+import { getContentFontSize } from '../../../theme/typography';
+import { useIsTwoColumn } from '../../../theme/useIsTwoColumn';
+import type { TranslateController } from '../logic/TranslateController';
+import { PasteButton } from './PasteButton';
+
+const countFormat = new Intl.NumberFormat('en-US');
+
+interface InputCardProps {
+  controller: TranslateController;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function InputCard({ controller, style }: InputCardProps): ReactNode {
+  const { t } = useTranslation();
+  const isEmpty = useStore(controller.store, ({ text }) => text === '');
+  return (
+    <View style={style}>
+      <Card style={styles.card}>
+        <View style={styles.inputRow}>
+          <SourceInput controller={controller} />
+          {!isEmpty && (
+            <IconButton
+              label={t('translate.clear')}
+              icon="close-circle"
+              color="textSecondary"
+              onPress={() => controller.editText('')}
+              style={styles.clearButton}
+            />
+          )}
+        </View>
+        <View style={styles.footer}>
+          <CharacterCounter controller={controller} />
+          <View style={styles.actions}>
+            <PasteButton controller={controller} isProminent={isEmpty} />
+          </View>
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+function SourceInput({ controller }: InputCardProps): ReactNode {
+  const { t } = useTranslation();
+  const isTwoColumn = useIsTwoColumn();
+  const source = useSetting('lastSource');
+  const text = useStore(controller.store, (state) => state.text);
+  const detectedLanguage = useStore(
+    controller.store,
+    (state) => state.translation?.detectedLang ?? undefined,
+  );
+  return (
+    <AppTextInput
+      label={t('translate.inputLabel')}
+      placeholder={t('translate.placeholder')}
+      value={text}
+      language={source === AUTO_DETECT ? detectedLanguage : source}
+      size={getContentFontSize(text)}
+      onChangeText={(editedText) => controller.editText(editedText)}
+      multiline
+      style={[styles.input, isTwoColumn && styles.tallInput]}
+    />
+  );
+}
+
+function CharacterCounter({ controller }: InputCardProps): ReactNode {
+  const length = useStore(controller.store, ({ text }) => text.length);
+  return (
+    <AppText language="en" size={12} color={length >= MAX_TEXT_LENGTH ? 'error' : 'textSecondary'}>
+      {`${countFormat.format(length)} / ${countFormat.format(MAX_TEXT_LENGTH)}`}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, paddingBottom: SPACING.md },
+  inputRow: { flexGrow: 1, flexDirection: 'row' },
+  // The height limit keeps the result in view above the keyboard.
+  input: { flex: 1, minHeight: 108, maxHeight: 200 },
+  tallInput: { maxHeight: 480 },
+  clearButton: { marginTop: -SPACING.sm, marginEnd: -SPACING.md },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});

@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { IconButton } from '../../../components/controls/IconButton';
+import { AppText } from '../../../components/text/AppText';
+import { ResultActions } from '../../../components/translation/ResultActions';
+import type { Translation } from '../../../state/historyEntry';
+import { DURATION_MS, OPACITY } from '../../../theme/tokens';
+import { getContentFontSize } from '../../../theme/typography';
+import type { TranslateStatus } from '../logic/translateState';
+import { BackTranslation } from './BackTranslation';
+
+/** Beyond this length the actions precede the text, where they need no scrolling. */
+const MAX_LENGTH_BEFORE_ACTIONS = 600;
+
+interface ResultBodyProps {
+  translation: Translation;
+  status: TranslateStatus;
+  onBeforeStar: () => void;
+}
+
+export function ResultBody({ translation, status, onBeforeStar }: ResultBodyProps): ReactNode {
+  const { t } = useTranslation();
+  // Holding the translation, not a flag, closes the back-translation when the result changes.
+  const [backTranslated, setBackTranslated] = useState<Translation | null>(null);
+  const isTranslated = status.kind === 'translated';
+  const isPending = status.kind === 'translating';
+  const isStale = isPending && status.progress === undefined;
+  const isBackTranslationOpen = isTranslated && backTranslated === translation;
+  const areActionsFirst = translation.sourceText.length > MAX_LENGTH_BEFORE_ACTIONS;
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isStale ? OPACITY.disabled : 1, { duration: DURATION_MS.short }),
+  }));
+
+  const actions = (
+    <View aria-hidden={isPending} style={isPending && styles.inactive}>
+      <ResultActions
+        translation={translation}
+        canStar={status.kind !== 'unchanged'}
+        onBeforeStar={onBeforeStar}
+      >
+        {status.kind !== 'unchanged' && (
+          <IconButton
+            label={t('translate.backTranslate')}
+            icon="repeat-outline"
+            color={isBackTranslationOpen ? 'accent' : 'primary'}
+            aria-expanded={isBackTranslationOpen}
+            onPress={() => setBackTranslated(isBackTranslationOpen ? null : translation)}
+          />
+        )}
+      </ResultActions>
+    </View>
+  );
+
+  return (
+    <>
+      {areActionsFirst && actions}
+      <Animated.View aria-busy={isPending} style={[styles.text, fadeStyle]}>
+        <AppText
+          language={translation.targetLang}
+          size={getContentFontSize(translation.resultText)}
+          weight={500}
+          color="onPrimaryContainer"
+          selectable
+        >
+          {translation.resultText}
+        </AppText>
+      </Animated.View>
+      {!areActionsFirst && actions}
+      {isBackTranslationOpen && <BackTranslation translation={translation} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexGrow: 1 },
+  inactive: { opacity: OPACITY.disabled, pointerEvents: 'none' },
+});

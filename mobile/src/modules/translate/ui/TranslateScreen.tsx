@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/controls/IconButton';
+import { ConnectionBanner } from '../../../components/feedback/ConnectionBanner';
+import { Screen } from '../../../components/layout/Screen';
+import { SPACING } from '../../../theme/tokens';
+import { useIsTwoColumn } from '../../../theme/useIsTwoColumn';
+import { useTranslateController } from '../logic/useTranslateController';
+import { InputCard } from './InputCard';
+import { LanguageBar } from './LanguageBar';
+import { OutputPane } from './OutputPane';
+import { RelatedContent } from './RelatedContent';
+
+export function TranslateScreen(): ReactNode {
+  const { t } = useTranslation();
+  const controller = useTranslateController();
+  const isTwoColumn = useIsTwoColumn();
+  return (
+    <Screen title={t('titles.app')} actions={<HeaderActions />}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, isTwoColumn && styles.wideContent]}
+      >
+        <ConnectionBanner />
+        <LanguageBar controller={controller} />
+        <View style={[styles.panes, isTwoColumn && styles.columns]}>
+          <InputCard controller={controller} style={isTwoColumn && styles.column} />
+          <OutputPane controller={controller} style={isTwoColumn && styles.column} />
+        </View>
+        <RelatedContent controller={controller} />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+function HeaderActions(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconButton
+        label={t('titles.history')}
+        icon="time-outline"
+        color="textSecondary"
+        onPress={() => router.navigate('/more/history', { withAnchor: true })}
+      />
+      <IconButton
+        label={t('titles.favourites')}
+        icon="star-outline"
+        color="textSecondary"
+        onPress={() => router.navigate('/more/favourites', { withAnchor: true })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.lg },
+  wideContent: { gap: SPACING.lg, padding: SPACING.xxl },
+  panes: { gap: SPACING.md },
+  columns: { flexDirection: 'row', gap: SPACING.lg },
+  column: { flex: 1, minHeight: 300 },
+});
