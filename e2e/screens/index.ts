@@ -1,0 +1,1 @@
+export { translateStates } from './translateStates';
