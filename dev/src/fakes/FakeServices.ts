@@ -4,6 +4,7 @@ import { createProxyClient } from '@mafhoom/mobile/src/services/translation/prox
 import { STUB_PROXY_URL } from '../stubs/StubProxy';
 import { FakeLayoutDirection } from './FakeLayoutDirection';
 import { FakeNetwork } from './FakeNetwork';
+import { FakePageImages } from './FakePageImages';
 import { FakeSpeechOutput } from './FakeSpeechOutput';
 import { FakeStorage } from './FakeStorage';
 import { FakeClipboard, FakeHaptics, FakeLocale, FakeShare } from './recordingFakes';
@@ -16,8 +17,14 @@ export class FakeServices implements Services {
   readonly layoutDirection = new FakeLayoutDirection();
   readonly locale = new FakeLocale();
   readonly network = new FakeNetwork();
+  readonly pageImages = new FakePageImages();
   readonly proxy = createProxyClient(STUB_PROXY_URL);
   readonly share = new FakeShare();
   readonly speechOutput = new FakeSpeechOutput();
   readonly storage = new FakeStorage();
+  systemSettingsOpenCount = 0;
+
+  readonly openSystemSettings = async (): Promise<void> => {
+    this.systemSettingsOpenCount++;
+  };
 }

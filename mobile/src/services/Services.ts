@@ -1,6 +1,7 @@
 import type { TextDirection } from '@mafhoom/common/languages';
 import type { ComponentType } from 'react';
 import type { ViewProps } from 'react-native';
+import type { PageImageService } from './PageImageService';
 import type { ProxyClient } from './translation/proxyClient';
 
 export interface StorageService {
@@ -62,6 +63,9 @@ export interface Services {
   layoutDirection: LayoutDirectionService;
   locale: LocaleService;
   network: NetworkService;
+  /** Opens the app's page in the system settings, where a denied permission can be granted. */
+  openSystemSettings(): Promise<void>;
+  pageImages: PageImageService;
   proxy: ProxyClient;
   share: ShareService;
   speechOutput: SpeechOutputService;

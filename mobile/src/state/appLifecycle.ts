@@ -31,6 +31,8 @@ export interface LaunchResult {
 
 /** Loads the stored data and reconciles the native direction with the interface language. */
 export async function launchApp(stores: Stores, services: Services): Promise<LaunchResult> {
+  // A crash leaves the images of an open scan behind. If this fails, the next launch tries again.
+  services.pageImages.deleteAllImages().catch(() => undefined);
   await stores.loadStoredData();
   const { settings, updateSettings } = stores.settings.getState();
   // A launch that follows a reload never reloads, which rules out a loop.
@@ -51,10 +53,11 @@ export async function changeInterfaceLanguage(
   await reloadAfterSaving(stores, services, 'language-change');
 }
 
-/** Removes every stored key, then reloads with the defaults. Rejects if a removal fails. */
+/** Removes every stored key and page image, then reloads. Rejects if a removal fails. */
 export async function eraseAllData(stores: Stores, services: Services): Promise<void> {
   try {
     await stores.writer.removeAllKeys();
+    await services.pageImages.deleteAllImages();
   } finally {
     await stores.loadStoredData();
   }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Clipboard from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { Share } from 'react-native';
 import type { LocaleService, Services } from '../Services';
@@ -8,6 +9,7 @@ import { createProxyClient } from '../translation/proxyClient';
 import { deviceHaptics } from './deviceHaptics';
 import { deviceLayoutDirection } from './deviceLayoutDirection';
 import { createDeviceNetwork } from './deviceNetwork';
+import { devicePageImages } from './devicePageImages';
 import { createDeviceSpeechOutput } from './deviceSpeechOutput';
 
 export function createDeviceServices(proxyUrl: string): Services {
@@ -24,6 +26,8 @@ export function createDeviceServices(proxyUrl: string): Services {
     layoutDirection: deviceLayoutDirection,
     locale,
     network: createDeviceNetwork(),
+    openSystemSettings: openSettings,
+    pageImages: devicePageImages,
     proxy: createProxyClient(proxyUrl),
     share: { shareText: async (message) => void (await Share.share({ message })) },
     speechOutput: createDeviceSpeechOutput(locale),
