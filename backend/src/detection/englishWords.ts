@@ -6,8 +6,21 @@ const INFORMAL_WORDS = `hi hey hello bye ok okay yeah yep yup nope thanks thx pl
   lol omg btw idk asap bro dude guys gonna wanna gotta im ive dont cant wont didnt doesnt isnt whats
   thats youre u ur wifi app congrats tmrw chat`;
 
-const INFLECTION_SUFFIX = /(?:'(?:s|m|d|re|ve|ll)|n't|s|ed|ing|ly)$/;
+const CONTRACTION = /(?:'(?:s|m|d|re|ve|ll)|n't)$/;
+// Each rule restores the stem: "cities", "baked", "running", "unkind".
+const STEMMING_RULES: [affix: RegExp, replacement: string][] = [
+  [/(?:s|ed|ings?|ly|ness|less|ful)$/, ''],
+  [/(?<=[sxh])es$/, ''],
+  [/i(?:es|ed|ly|ness)$/, 'y'],
+  [/(?:ed|ings?)$/, 'e'],
+  [/(.)\1(?:ed|ings?|ers?)$/, '$1'],
+  [/(?<=.{4})(?:ers?|est|y)$/, ''],
+  [/^un(?=.{4})/, ''],
+];
 const MIN_STEM_LENGTH = 3;
+// Shorter words of other languages often split into two English words by chance.
+const MIN_COMPOUND_LENGTH = 7;
+const MAX_WORD_LENGTH = 30;
 
 const commonWords = new Set(
   [
@@ -17,11 +30,24 @@ const commonWords = new Set(
   ].flatMap((text) => text.toLowerCase().match(/[a-z]+(?:'[a-z]+)?/g) ?? []),
 );
 
-/** Tells whether the bundled content has `lowercaseWord` or the word that it inflects. */
+function isCommonStem(stem: string): boolean {
+  return stem.length >= MIN_STEM_LENGTH && commonWords.has(stem);
+}
+
+function isCompound(word: string): boolean {
+  return (
+    word.length >= MIN_COMPOUND_LENGTH &&
+    [...word].some(
+      (_, index) => isCommonStem(word.slice(0, index)) && isCommonStem(word.slice(index)),
+    )
+  );
+}
+
+/** Tells whether `lowercaseWord` is in the bundled content or is formed from words in it. */
 export function isCommonEnglishWord(lowercaseWord: string): boolean {
+  if (lowercaseWord.length > MAX_WORD_LENGTH) return false;
   const word = lowercaseWord.replace('’', "'");
-  if (commonWords.has(word)) return true;
-  const stem = word.replace(INFLECTION_SUFFIX, '');
-  if (stem.length < MIN_STEM_LENGTH && !word.includes("'")) return false;
-  return commonWords.has(stem) || (/(?:ed|ing)$/.test(word) && commonWords.has(`${stem}e`));
+  if (commonWords.has(word) || commonWords.has(word.replace(CONTRACTION, ''))) return true;
+  const stems = STEMMING_RULES.map(([affix, replacement]) => word.replace(affix, replacement));
+  return [...new Set(stems)].some((stem) => isCommonStem(stem) || isCompound(stem));
 }
