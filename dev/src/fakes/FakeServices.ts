@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Services } from '@mafhoom/mobile/src/services/Services';
 import { createProxyClient } from '@mafhoom/mobile/src/services/translation/proxyClient';
 import { STUB_PROXY_URL } from '../stubs/StubProxy';
+import { FakeKeepAwake } from './FakeKeepAwake';
 import { FakeLayoutDirection } from './FakeLayoutDirection';
 import { FakeNetwork } from './FakeNetwork';
 import { FakePageImages } from './FakePageImages';
@@ -11,9 +12,11 @@ import { FakeClipboard, FakeHaptics, FakeLocale, FakeShare } from './recordingFa
 
 /** A device for screen tests. Its proxy client is the real one, answered by `StubProxy`. */
 export class FakeServices implements Services {
+  readonly appVersion = '1.2.3';
   readonly clipboard = new FakeClipboard();
   readonly createId = randomUUID;
   readonly haptics = new FakeHaptics();
+  readonly keepAwake = new FakeKeepAwake();
   readonly layoutDirection = new FakeLayoutDirection();
   readonly locale = new FakeLocale();
   readonly network = new FakeNetwork();

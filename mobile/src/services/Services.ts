@@ -31,6 +31,11 @@ export interface HapticsService {
   playEffect(effect: HapticEffect): void;
 }
 
+export interface KeepAwakeService {
+  /** While enabled, the display neither dims nor locks. */
+  setKeepAwake(isEnabled: boolean): void;
+}
+
 export interface SpeechOutputService {
   /** Returns the codes of the languages that have a voice, or null if the device does not say. */
   getVoiceLanguages(): Promise<string[] | null>;
@@ -57,9 +62,11 @@ export interface LayoutDirectionService {
 
 /** Everything that the app needs from the device and the network. The entry point supplies it. */
 export interface Services {
+  appVersion: string;
   clipboard: ClipboardService;
   createId(): string;
   haptics: HapticsService;
+  keepAwake: KeepAwakeService;
   layoutDirection: LayoutDirectionService;
   locale: LocaleService;
   network: NetworkService;

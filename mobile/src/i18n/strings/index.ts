@@ -1,6 +1,12 @@
 export { common } from './common';
+export { dictionary } from './dictionary';
+export { favourites } from './favourites';
+export { history } from './history';
 export { languages } from './languages';
+export { largeText } from './largeText';
+export { lists } from './lists';
 export { partsOfSpeech } from './partsOfSpeech';
+export { phrases } from './phrases';
 export { result } from './result';
 export { shell } from './shell';
 export { titles } from './titles';

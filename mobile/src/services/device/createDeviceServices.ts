@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Clipboard from 'expo-clipboard';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
@@ -7,6 +8,7 @@ import { Share } from 'react-native';
 import type { LocaleService, Services } from '../Services';
 import { createProxyClient } from '../translation/proxyClient';
 import { deviceHaptics } from './deviceHaptics';
+import { deviceKeepAwake } from './deviceKeepAwake';
 import { deviceLayoutDirection } from './deviceLayoutDirection';
 import { createDeviceNetwork } from './deviceNetwork';
 import { devicePageImages } from './devicePageImages';
@@ -17,12 +19,14 @@ export function createDeviceServices(proxyUrl: string): Services {
     getDeviceLocales: () => getLocales().map(({ languageTag }) => languageTag),
   };
   return {
+    appVersion: Constants.expoConfig?.version ?? '',
     clipboard: {
       readText: () => Clipboard.getStringAsync(),
       writeText: async (text) => void (await Clipboard.setStringAsync(text)),
     },
     createId: randomUUID,
     haptics: deviceHaptics,
+    keepAwake: deviceKeepAwake,
     layoutDirection: deviceLayoutDirection,
     locale,
     network: createDeviceNetwork(),

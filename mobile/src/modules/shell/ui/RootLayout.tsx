@@ -39,7 +39,14 @@ export function RootLayout(): ReactNode {
       <ThemeProvider value={createNavigationTheme(theme)}>
         <InterfaceDirectionView style={styles.root}>
           <ToastHost>
-            <Stack screenOptions={{ headerShown: false }} screenListeners={{ state: stopSpeech }} />
+            <Stack screenOptions={{ headerShown: false }} screenListeners={{ state: stopSpeech }}>
+              <Stack.Screen name="(tabs)" />
+              {/* A card, as iOS presents no modal during a sheet's dismissal. Swipes go to its slider. */}
+              <Stack.Screen
+                name="large-text"
+                options={{ animation: 'fade', gestureEnabled: false }}
+              />
+            </Stack>
           </ToastHost>
         </InterfaceDirectionView>
       </ThemeProvider>

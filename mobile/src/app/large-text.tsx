@@ -1,0 +1,1 @@
+export { LargeTextScreen as default } from '../modules/large-text/ui/LargeTextScreen';
