@@ -19,9 +19,6 @@ export interface WorkerPoolOptions {
   startWorker: (model: InstalledModel) => ModelWorker;
 }
 
-/** About 10 s of work, so that an accepted request completes before its timeout. */
-export const MAX_PENDING_TOKENS_PER_CORE = 5000;
-
 /** Runs the batches of all requests on a bounded set of workers, each holding one model. */
 export class WorkerPool {
   /** Least recently used first. An entry stays until its worker has exited. */
@@ -31,8 +28,7 @@ export class WorkerPool {
   private readonly closeController = new AbortController();
 
   constructor(private readonly options: WorkerPoolOptions) {
-    const usableCoreCount = Math.min(options.coreCount, options.workerCount);
-    this.queue = new JobQueue(usableCoreCount * MAX_PENDING_TOKENS_PER_CORE);
+    this.queue = new JobQueue(Math.min(options.coreCount, options.workerCount));
   }
 
   /** Exempts the last worker of the model from eviction. */
@@ -120,7 +116,8 @@ export class WorkerPool {
     this.entries.delete(entry);
     this.entries.add(entry);
     try {
-      this.queue.completeTask(task, await entry.worker.translateBatch(task.batch.sentences));
+      const translations = await entry.worker.translateBatch(task.batch.map(({ text }) => text));
+      this.queue.completeTask(task, translations);
     } catch {
       this.queue.rejectJob(task.job, new WorkerFailedError(entry.model.name));
       this.terminateWorker(entry);

@@ -17,8 +17,8 @@ export interface PoolState {
   pinnedModelNames: ReadonlySet<string>;
 }
 
-/** Loading a model takes about as long as this many batches, so fewer justify no extra worker. */
-const MIN_BATCHES_PER_WORKER = 2;
+/** Loading a model takes about as long as this many tokens, so fewer justify no extra worker. */
+const MIN_TOKENS_PER_WORKER = 250;
 
 /** Larger weights (Chinese, Japanese, Korean) take about 520 MiB per worker instead of 280 MiB. */
 const MAX_STANDARD_WEIGHTS_BYTE_COUNT = 32_000_000;
@@ -47,8 +47,8 @@ export function selectModelToLoad(
   coreCount: number,
 ): InstalledModel | undefined {
   return demands
-    .filter(({ model, batchCount }) => {
-      const usefulWorkerCount = Math.max(1, Math.floor(batchCount / MIN_BATCHES_PER_WORKER));
+    .filter(({ model, tokenCount }) => {
+      const usefulWorkerCount = Math.max(1, Math.floor(tokenCount / MIN_TOKENS_PER_WORKER));
       return countWorkers(entries, model) < Math.min(usefulWorkerCount, coreCount);
     })
     .map(({ model }) => model)
