@@ -5,7 +5,9 @@ WORKDIR /app
 COPY package.json package-lock.json ./
 COPY common/package.json common/
 COPY backend/package.json backend/
-RUN npm ci --omit=dev --workspace backend --workspace common && npm cache clean --force
+# The root's install script builds a part of the app, which the proxy does not need.
+RUN npm ci --omit=dev --ignore-scripts --workspace backend --workspace common \
+  && npm cache clean --force
 
 COPY common/data common/data
 COPY common/src common/src
