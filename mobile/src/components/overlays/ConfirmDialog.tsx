@@ -16,6 +16,8 @@ interface ConfirmDialogProps extends Omit<ModalLayerProps, 'children'> {
   confirmAction: ButtonAction;
   alternativeAction?: ButtonAction;
   isDestructive?: boolean;
+  /** For a second question: a double tap on the first confirmation then lands on Cancel. */
+  isCancelFirst?: boolean;
 }
 
 /**
@@ -28,11 +30,15 @@ export function ConfirmDialog({
   confirmAction,
   alternativeAction,
   isDestructive = false,
+  isCancelFirst = false,
   ...layerProps
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingVertical = useSafeAreaInsets().top + SPACING.xxl;
+  const cancelButton = (
+    <Button label={t('common.cancel')} variant="neutral" onPress={layerProps.onClose} />
+  );
   return (
     <ModalLayer {...layerProps} style={[styles.layer, { paddingVertical }]}>
       <ScrollView
@@ -49,9 +55,10 @@ export function ConfirmDialog({
             {message}
           </AppText>
         </View>
+        {isCancelFirst && cancelButton}
         <Button {...confirmAction} variant={isDestructive ? 'destructive' : 'filled'} />
         {alternativeAction && <Button {...alternativeAction} variant="tonal" />}
-        <Button label={t('common.cancel')} variant="neutral" onPress={layerProps.onClose} />
+        {!isCancelFirst && cancelButton}
       </ScrollView>
     </ModalLayer>
   );

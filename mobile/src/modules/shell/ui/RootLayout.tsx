@@ -13,9 +13,16 @@ import { InterfaceDirectionView } from '../../../components/layout/InterfaceDire
 import { ToastHost } from '../../../components/overlays/ToastHost';
 import { useStores } from '../../../state/storeHooks';
 import { useTheme } from '../../../theme/ThemeContext';
-import type { Theme } from '../../../theme/tokens';
+import { DURATION_MS, type Theme } from '../../../theme/tokens';
 import { useDeviceStatus } from '../logic/useDeviceStatus';
 import { useLaunch } from '../logic/useLaunch';
+
+/** A card, because iOS presents no modal while a sheet closes. A back swipe would take slider drags. */
+const LARGE_TEXT_OPTIONS = {
+  animation: 'fade',
+  animationDuration: DURATION_MS.medium,
+  gestureEnabled: false,
+} as const;
 
 function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -41,11 +48,7 @@ export function RootLayout(): ReactNode {
           <ToastHost>
             <Stack screenOptions={{ headerShown: false }} screenListeners={{ state: stopSpeech }}>
               <Stack.Screen name="(tabs)" />
-              {/* A card, as iOS presents no modal during a sheet's dismissal. Swipes go to its slider. */}
-              <Stack.Screen
-                name="large-text"
-                options={{ animation: 'fade', gestureEnabled: false }}
-              />
+              <Stack.Screen name="large-text" options={LARGE_TEXT_OPTIONS} />
             </Stack>
           </ToastHost>
         </InterfaceDirectionView>
