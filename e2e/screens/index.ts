@@ -1,1 +1,2 @@
+export { settingsStates } from './settingsStates';
 export { translateStates } from './translateStates';

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 const TRACK_PADDING = SPACING.xs;
 
-interface SegmentedControlProps<Value extends string> {
+export interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the group. */
   label: string;
   /** `language` is for a label that is not in the interface language. */
@@ -18,7 +18,7 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** The segments wrap onto further rows when their labels do not fit one. */
+/** The segments are equally wide, and wrap onto further rows when their labels do not fit one. */
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -27,6 +27,8 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const playHaptic = usePlayHaptic();
+  // The sum stays below 100%, where a rounding error would wrap the last segment.
+  const minWidth = `${99 / options.length}%` as const;
 
   function selectValue(selectedValue: Value): void {
     if (selectedValue === value) return;
@@ -47,7 +49,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => selectValue(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, isSelected && styles.selected, { minWidth }]}
           >
             <AppText
               language={option.language}
@@ -77,7 +79,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: TOUCH_TARGET_SIZE - 2 * TRACK_PADDING,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control - TRACK_PADDING,
     backgroundColor: colors.surfaceInset,
   },

@@ -1,40 +1,80 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { NavigationRow } from '../../../components/layout/NavigationRow';
 import { RowGroup } from '../../../components/layout/RowGroup';
 import { Screen } from '../../../components/layout/Screen';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../../theme/tokens';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
+import { useFavourites, useHistory } from '../../../state/storeHooks';
+import { SPACING } from '../../../theme/tokens';
+import { useIsTwoColumn } from '../../../theme/useIsTwoColumn';
+import { CollectionCard } from './CollectionCard';
+import { DictionaryCard } from './DictionaryCard';
 
-const DESTINATIONS = [
-  { name: 'dictionary', icon: 'book-outline', tone: 'primary' },
-  { name: 'history', icon: 'time-outline', tone: 'accent' },
-  { name: 'favourites', icon: 'star-outline', tone: 'warning' },
-  { name: 'settings', icon: 'settings-outline', tone: 'tertiary' },
-] as const;
+/** Above this font scale, half of a phone's width no longer holds a card's title. */
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.15;
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
+  const isTwoColumn = useIsTwoColumn();
+  const hasLargeFont = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const entryCount = useHistory(({ entries }) => entries.length);
+  const favouriteCount = useFavourites(({ favourites }) => favourites.length);
   return (
     <Screen title={t('titles.more')}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <RowGroup>
-          {DESTINATIONS.map(({ name, icon, tone }) => (
-            <NavigationRow
-              key={name}
-              icon={icon}
-              tone={tone}
-              title={t(`titles.${name}`)}
-              onPress={() => router.navigate(`/more/${name}`)}
-            />
-          ))}
-        </RowGroup>
+      <ScrollView contentContainerStyle={[styles.content, isTwoColumn && styles.wideContent]}>
+        <View style={[styles.group, isTwoColumn && styles.row]}>
+          <DictionaryCard
+            isStacked={isTwoColumn || hasLargeFont}
+            style={isTwoColumn && styles.cell}
+          />
+          <View style={[styles.group, isTwoColumn && styles.cell]}>
+            <View style={[styles.group, styles.collections, !hasLargeFont && styles.row]}>
+              <CollectionCard
+                name="history"
+                icon="time-outline"
+                tone="accent"
+                itemCount={entryCount}
+                style={!hasLargeFont && styles.cell}
+              />
+              <CollectionCard
+                name="favourites"
+                icon="star-outline"
+                tone="warning"
+                itemCount={favouriteCount}
+                style={!hasLargeFont && styles.cell}
+              />
+            </View>
+            <RowGroup>
+              <NavigationRow
+                icon="settings-outline"
+                tone="tertiary"
+                title={t('titles.settings')}
+                description={t('more.settingsDetail')}
+                onPress={() => router.navigate('/more/settings')}
+              />
+            </RowGroup>
+          </View>
+        </View>
+        <View style={styles.note}>
+          <Icon name="shield-checkmark-outline" color="accent" />
+          <AppText size={14} color="textSecondary" isCentered>
+            {t('more.storageNote')}
+          </AppText>
+        </View>
       </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, padding: SPACING.lg },
+  content: { alignSelf: 'center', width: '100%', maxWidth: 960, padding: SPACING.lg },
+  wideContent: { padding: SPACING.xxl },
+  group: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
+  cell: { flex: 1 },
+  collections: { flexGrow: 1 },
+  note: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.xxxl },
 });

@@ -1,0 +1,36 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconTile } from '../../../components/layout/IconTile';
+import { AppText } from '../../../components/text/AppText';
+import type { IconName } from '../../../components/text/Icon';
+import { SPACING, type Tone } from '../../../theme/tokens';
+
+export interface IconLabelProps extends PropsWithChildren {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  subtitle?: string;
+}
+
+/** `children` stand on the end side. */
+export function IconLabel({ icon, tone, title, subtitle, children }: IconLabelProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.titles}>
+        <AppText weight={500}>{title}</AppText>
+        {subtitle !== undefined && (
+          <AppText size={14} weight={500} color="primary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titles: { flex: 1 },
+});
