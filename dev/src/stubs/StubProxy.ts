@@ -14,6 +14,8 @@ export const STUB_PROXY_URL = 'http://127.0.0.1:8789';
 export class StubProxy {
   mode: 'normal' | 'server-error' | 'low-confidence' = 'normal';
   delayMs = 0;
+  /** Results to return instead of "[target] text", by source text. */
+  readonly translations = new Map<string, string>();
   readonly translateRequests: TranslateRequest[] = [];
   readonly detectedTexts: string[] = [];
   readonly signals: AbortSignal[] = [];
@@ -26,7 +28,8 @@ export class StubProxy {
         body.source === AUTO_DETECT
           ? this.detectLanguage(body.text)
           : { lang: body.source, confidence: 1 };
-      const text = createStubTranslation(body.text, body.target);
+      const text =
+        this.translations.get(body.text) ?? createStubTranslation(body.text, body.target);
       return this.sendResponse(request, { text, detectedLang: lang, confidence });
     }),
 

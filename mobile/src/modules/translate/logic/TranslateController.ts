@@ -29,6 +29,8 @@ export class TranslateController {
   readonly store = createStore<TranslateState>(() => EMPTY_STATE);
   private readonly recorder: HistoryRecorder;
   private origin: TranslationOrigin = 'text';
+  /** A result that a swap made the input. Its language is known, whatever its script. */
+  private swappedText: string | undefined;
   private debounceTimer: ReturnType<typeof setTimeout> | undefined;
   private activeRequest: AbortController | undefined;
 
@@ -75,7 +77,8 @@ export class TranslateController {
     const swappedPair = getSwappedPair(state, this.getPair());
     if (!swappedPair) return;
     this.recorder.flushSave();
-    if (state.translation) this.editText(state.translation.resultText);
+    this.swappedText = state.translation?.resultText;
+    if (this.swappedText) this.editText(this.swappedText);
     this.changePair(swappedPair);
   }
 
@@ -106,7 +109,7 @@ export class TranslateController {
     this.cancelTranslation();
     this.store.setState({ debouncedText: request.text, status: TRANSLATING });
 
-    const suggestedPair = findScriptMismatch(request);
+    const suggestedPair = request.text === this.swappedText ? null : findScriptMismatch(request);
     if (!this.stores.session.getState().isOnline && request.source !== request.target) {
       this.endWithoutResult({ kind: 'offline' });
     } else if (suggestedPair) {
