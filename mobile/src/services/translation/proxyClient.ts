@@ -6,7 +6,7 @@ import {
   type TranslateRequest,
   type TranslateResponse,
 } from '@mafhoom/common/api';
-import { createChildController } from './createChildController';
+import { runWithChildController } from './runWithChildController';
 
 /** Each method rejects on a timeout, a network error, an error status or an abort of `signal`. */
 export interface ProxyClient {
@@ -17,21 +17,22 @@ export interface ProxyClient {
 export function createProxyClient(proxyUrl: string): ProxyClient {
   const baseUrl = proxyUrl.replace(/\/$/, '');
 
-  async function postJson(path: string, body: object, signal: AbortSignal): Promise<unknown> {
-    const controller = createChildController(signal);
-    const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-    try {
-      const response = await fetch(`${baseUrl}${path}`, {
-        method: 'POST',
-        headers: { 'Content-Type': 'application/json' },
-        body: JSON.stringify(body),
-        signal: controller.signal,
-      });
-      if (!response.ok) throw new Error(`POST ${path} returned status ${response.status}`);
-      return await response.json();
-    } finally {
-      clearTimeout(timeout);
-    }
+  function postJson(path: string, body: object, signal: AbortSignal): Promise<unknown> {
+    return runWithChildController(signal, async (controller) => {
+      const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+      try {
+        const response = await fetch(`${baseUrl}${path}`, {
+          method: 'POST',
+          headers: { 'Content-Type': 'application/json' },
+          body: JSON.stringify(body),
+          signal: controller.signal,
+        });
+        if (!response.ok) throw new Error(`POST ${path} returned status ${response.status}`);
+        return await response.json();
+      } finally {
+        clearTimeout(timeout);
+      }
+    });
   }
 
   return {

@@ -1,4 +1,4 @@
-import { createChildController } from './createChildController';
+import { runWithChildController } from './runWithChildController';
 
 /** iOS opens four connections per host; a queued request would spend its timeout waiting. */
 const MAX_CONCURRENT_TASK_COUNT = 4;
@@ -9,21 +9,22 @@ export async function runConcurrently<T>(
   signal: AbortSignal,
   runTask: (item: T, index: number, signal: AbortSignal) => Promise<void>,
 ): Promise<void> {
-  const controller = createChildController(signal);
   let nextIndex = 0;
 
-  async function runRemainingTasks(): Promise<void> {
+  async function runRemainingTasks(controller: AbortController): Promise<void> {
     while (nextIndex < items.length) {
       if (controller.signal.aborted) throw new Error('The remaining tasks were aborted');
       const index = nextIndex++;
-      await runTask(items[index], index, controller.signal);
+      await runTask(items[index], index, controller.signal).catch((error: unknown) => {
+        controller.abort();
+        throw error;
+      });
     }
   }
 
-  try {
-    await Promise.all(Array.from({ length: MAX_CONCURRENT_TASK_COUNT }, runRemainingTasks));
-  } catch (error) {
-    controller.abort();
-    throw error;
-  }
+  await runWithChildController(signal, (controller) =>
+    Promise.all(
+      Array.from({ length: MAX_CONCURRENT_TASK_COUNT }, () => runRemainingTasks(controller)),
+    ),
+  );
 }
