@@ -32,7 +32,3 @@ export function defineScriptPattern(
     return pattern;
   };
 }
-
-export function isWrittenWithoutSpaces(language: string): boolean {
-  return ['Han', 'Japanese'].includes(getScript(language));
-}

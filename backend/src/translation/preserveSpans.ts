@@ -1,6 +1,7 @@
+import { isWrittenWithoutSpaces } from '@mafhoom/common/languages';
 import { createCharacterMapper } from '@mafhoom/common/text/characters';
 import type { LanguagePair } from '../engine/TranslationEngine';
-import { getScript, isWrittenWithoutSpaces } from './languageScripts';
+import { getScript } from './languageScripts';
 import {
   findLostSpans,
   findProtectedSpans,

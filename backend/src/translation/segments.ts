@@ -1,4 +1,4 @@
-import { isWrittenWithoutSpaces } from './languageScripts';
+import { isWrittenWithoutSpaces } from '@mafhoom/common/languages';
 
 /** A piece of a text that is either translated or copied to the result. */
 export interface Segment {
