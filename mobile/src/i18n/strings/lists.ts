@@ -1,0 +1,7 @@
+import { defineStrings } from '../defineStrings';
+
+export const lists = defineStrings({
+  searchBothLanguages: { en: 'Search in Arabic or English', ar: 'ابحث بالعربية أو الإنجليزية' },
+  resultTotal: { en: 'Results: {{total}}', ar: 'النتائج: {{total}}' },
+  openInTranslate: { en: 'Open in Translate', ar: 'فتح في الترجمة' },
+});
