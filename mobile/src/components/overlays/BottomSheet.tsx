@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +20,8 @@ interface BottomSheetProps extends ModalLayerProps {
   isFullHeight?: boolean;
   /** Opens from the top edge, upright for the person opposite. It cannot be dragged. */
   isRotated?: boolean;
+  /** Icon buttons before the close button. */
+  actions?: ReactNode;
 }
 
 export function BottomSheet(props: BottomSheetProps): ReactNode {
@@ -38,13 +40,20 @@ export function BottomSheet(props: BottomSheetProps): ReactNode {
   );
 }
 
-function SheetPanel({
+interface SheetPanelProps extends Omit<BottomSheetProps, 'isOpen'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The sheet without its modal layer, for a screen that must stay usable beside it. */
+export function SheetPanel({
   title,
   onClose,
   isFullHeight,
   isRotated,
+  actions,
+  style,
   children,
-}: BottomSheetProps): ReactNode {
+}: SheetPanelProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -67,7 +76,13 @@ function SheetPanel({
 
   return (
     <Animated.View
-      style={[styles.panel, isFullHeight && styles.fullHeight, { paddingBottom }, offsetStyle]}
+      style={[
+        styles.panel,
+        isFullHeight && styles.fullHeight,
+        { paddingBottom },
+        style,
+        offsetStyle,
+      ]}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
@@ -82,6 +97,7 @@ function SheetPanel({
             >
               {title}
             </AppText>
+            {actions}
             <IconButton
               label={t('common.close')}
               icon="close"

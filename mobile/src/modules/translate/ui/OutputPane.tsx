@@ -4,11 +4,12 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { LanguagePicker } from '../../../components/languages/LanguagePicker';
 import { TranslationFailure } from '../../../components/translation/TranslationFailure';
+import { UncertainSourcePrompt } from '../../../components/translation/UncertainSourcePrompt';
 import { useSetting } from '../../../state/storeHooks';
 import { useIsTwoColumn } from '../../../theme/useIsTwoColumn';
 import type { TranslateController } from '../logic/TranslateController';
 import { ResultCard, ResultPlaceholder } from './ResultCard';
-import { ScriptMismatchPrompt, UncertainSourcePrompt } from './SourcePrompts';
+import { ScriptMismatchPrompt } from './ScriptMismatchPrompt';
 
 interface OutputPaneProps {
   controller: TranslateController;

@@ -10,11 +10,11 @@ import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import { Card } from '../../../components/layout/Card';
 import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
+import { ResultBody } from '../../../components/translation/ResultBody';
 import { useFormatters } from '../../../i18n/formatters';
 import { getSourceLanguage } from '../../../state/historyEntry';
 import { SPACING } from '../../../theme/tokens';
 import type { TranslateController } from '../logic/TranslateController';
-import { ResultBody } from './ResultBody';
 
 interface ResultCardProps {
   controller: TranslateController;
@@ -60,7 +60,9 @@ export function ResultCard({ controller, onChangeSource }: ResultCardProps): Rea
       )}
       <ResultBody
         translation={translation}
-        status={status}
+        isUnchanged={status.kind === 'unchanged'}
+        isPending={status.kind === 'translating'}
+        isStale={status.kind === 'translating' && status.progress === undefined}
         onBeforeStar={() => controller.saveResult()}
       />
     </Card>

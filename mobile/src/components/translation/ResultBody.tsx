@@ -2,13 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { IconButton } from '../../../components/controls/IconButton';
-import { AppText } from '../../../components/text/AppText';
-import { ResultActions } from '../../../components/translation/ResultActions';
-import type { Translation } from '../../../state/historyEntry';
-import { DURATION_MS, OPACITY } from '../../../theme/tokens';
-import { getContentFontSize } from '../../../theme/typography';
-import type { TranslateStatus } from '../logic/translateState';
+import { IconButton } from '../controls/IconButton';
+import { AppText } from '../text/AppText';
+import { ResultActions } from './ResultActions';
+import type { Translation } from '../../state/historyEntry';
+import { DURATION_MS, OPACITY } from '../../theme/tokens';
+import { getContentFontSize } from '../../theme/typography';
 import { BackTranslation } from './BackTranslation';
 
 /** Beyond this length the actions precede the text, where they need no scrolling. */
@@ -16,18 +15,26 @@ const MAX_LENGTH_BEFORE_ACTIONS = 600;
 
 interface ResultBodyProps {
   translation: Translation;
-  status: TranslateStatus;
-  onBeforeStar: () => void;
+  /** Whether the text was returned as it was entered. */
+  isUnchanged: boolean;
+  /** Whether a request is in progress, which disables the actions. */
+  isPending?: boolean;
+  /** Whether `translation` belongs to an earlier input, which dims it. */
+  isStale?: boolean;
+  onBeforeStar?: () => void;
 }
 
-export function ResultBody({ translation, status, onBeforeStar }: ResultBodyProps): ReactNode {
+export function ResultBody({
+  translation,
+  isUnchanged,
+  isPending = false,
+  isStale = false,
+  onBeforeStar,
+}: ResultBodyProps): ReactNode {
   const { t } = useTranslation();
   // Holding the translation, not a flag, closes the back-translation when the result changes.
   const [backTranslated, setBackTranslated] = useState<Translation | null>(null);
-  const isTranslated = status.kind === 'translated';
-  const isPending = status.kind === 'translating';
-  const isStale = isPending && status.progress === undefined;
-  const isBackTranslationOpen = isTranslated && backTranslated === translation;
+  const isBackTranslationOpen = !isPending && backTranslated === translation;
   const areActionsFirst = translation.sourceText.length > MAX_LENGTH_BEFORE_ACTIONS;
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isStale ? OPACITY.disabled : 1, { duration: DURATION_MS.short }),
@@ -35,12 +42,8 @@ export function ResultBody({ translation, status, onBeforeStar }: ResultBodyProp
 
   const actions = (
     <View aria-hidden={isPending} style={isPending && styles.inactive}>
-      <ResultActions
-        translation={translation}
-        canStar={status.kind !== 'unchanged'}
-        onBeforeStar={onBeforeStar}
-      >
-        {status.kind !== 'unchanged' && (
+      <ResultActions translation={translation} canStar={!isUnchanged} onBeforeStar={onBeforeStar}>
+        {!isUnchanged && (
           <IconButton
             label={t('translate.backTranslate')}
             icon="repeat-outline"

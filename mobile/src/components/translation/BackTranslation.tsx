@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextSkeleton } from '../../../components/feedback/TextSkeleton';
-import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
-import { Divider } from '../../../components/layout/Divider';
-import { AppText } from '../../../components/text/AppText';
-import { TranslationFailure } from '../../../components/translation/TranslationFailure';
-import { useTranslationRequest } from '../../../components/translation/useTranslationRequest';
-import { useFormatters } from '../../../i18n/formatters';
-import { getSourceLanguage, type Translation } from '../../../state/historyEntry';
+import { TextSkeleton } from '../feedback/TextSkeleton';
+import { useAnnouncement } from '../feedback/useAnnouncement';
+import { Divider } from '../layout/Divider';
+import { AppText } from '../text/AppText';
+import { TranslationFailure } from './TranslationFailure';
+import { useTranslationRequest } from './useTranslationRequest';
+import { useFormatters } from '../../i18n/formatters';
+import { getSourceLanguage, type Translation } from '../../state/historyEntry';
 
 export function BackTranslation({ translation }: { translation: Translation }): ReactNode {
   const { t } = useTranslation();

@@ -1,0 +1,37 @@
+import { AUTO_DETECT } from '@mafhoom/common/api';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/controls/Button';
+import { PromptCard } from '../../../components/translation/PromptCard';
+import { useFormatters } from '../../../i18n/formatters';
+import type { LanguagePair } from '../logic/translateState';
+
+interface ScriptMismatchPromptProps {
+  source: string;
+  suggestedPair: LanguagePair;
+  onAccept: (pair: LanguagePair) => void;
+}
+
+export function ScriptMismatchPrompt({
+  source,
+  suggestedPair,
+  onAccept,
+}: ScriptMismatchPromptProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatLanguage } = useFormatters();
+  const label =
+    suggestedPair.source === AUTO_DETECT
+      ? t('translate.mismatchDetect')
+      : t('translate.mismatchReverse', {
+          source: formatLanguage(suggestedPair.source),
+          target: formatLanguage(suggestedPair.target),
+        });
+  return (
+    <PromptCard
+      title={t('translate.mismatchTitle', { language: formatLanguage(source) })}
+      message={t('translate.mismatchMessage')}
+    >
+      <Button label={label} onPress={() => onAccept(suggestedPair)} />
+    </PromptCard>
+  );
+}
