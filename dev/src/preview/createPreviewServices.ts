@@ -2,6 +2,7 @@ import { createDeviceServices } from '@mafhoom/mobile/src/services/device/create
 import type { Services } from '@mafhoom/mobile/src/services/Services';
 import { previewLayoutDirection } from './previewLayoutDirection';
 import { previewPageImages } from './previewPageImages';
+import { previewTextRecognition } from './previewTextRecognition';
 
 /** The device adapters wherever they work in a browser, and stand-ins for the rest. */
 export function createPreviewServices(proxyUrl: string): Services {
@@ -10,5 +11,6 @@ export function createPreviewServices(proxyUrl: string): Services {
     layoutDirection: previewLayoutDirection,
     openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
     pageImages: previewPageImages,
+    textRecognition: previewTextRecognition,
   };
 }

@@ -1,7 +1,10 @@
 import type { TextDirection } from '@mafhoom/common/languages';
 import type { ComponentType } from 'react';
 import type { ViewProps } from 'react-native';
+import type { AlbumService } from './AlbumService';
+import type { CameraService } from './CameraService';
 import type { PageImageService } from './PageImageService';
+import type { TextRecognitionService } from './TextRecognitionService';
 import type { ProxyClient } from './translation/proxyClient';
 
 export interface StorageService {
@@ -62,7 +65,9 @@ export interface LayoutDirectionService {
 
 /** Everything that the app needs from the device and the network. The entry point supplies it. */
 export interface Services {
+  album: AlbumService;
   appVersion: string;
+  camera: CameraService;
   clipboard: ClipboardService;
   createId(): string;
   haptics: HapticsService;
@@ -77,4 +82,5 @@ export interface Services {
   share: ShareService;
   speechOutput: SpeechOutputService;
   storage: StorageService;
+  textRecognition: TextRecognitionService;
 }

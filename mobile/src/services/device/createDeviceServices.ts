@@ -7,19 +7,24 @@ import { getLocales } from 'expo-localization';
 import { Share } from 'react-native';
 import type { LocaleService, Services } from '../Services';
 import { createProxyClient } from '../translation/proxyClient';
+import { deviceAlbum } from './deviceAlbum';
+import { deviceCamera } from './deviceCamera';
 import { deviceHaptics } from './deviceHaptics';
 import { deviceKeepAwake } from './deviceKeepAwake';
 import { deviceLayoutDirection } from './deviceLayoutDirection';
 import { createDeviceNetwork } from './deviceNetwork';
 import { devicePageImages } from './devicePageImages';
 import { createDeviceSpeechOutput } from './deviceSpeechOutput';
+import { deviceTextRecognition } from './deviceTextRecognition';
 
 export function createDeviceServices(proxyUrl: string): Services {
   const locale: LocaleService = {
     getDeviceLocales: () => getLocales().map(({ languageTag }) => languageTag),
   };
   return {
+    album: deviceAlbum,
     appVersion: Constants.expoConfig?.version ?? '',
+    camera: deviceCamera,
     clipboard: {
       readText: () => Clipboard.getStringAsync(),
       writeText: async (text) => void (await Clipboard.setStringAsync(text)),
@@ -36,5 +41,6 @@ export function createDeviceServices(proxyUrl: string): Services {
     share: { shareText: async (message) => void (await Share.share({ message })) },
     speechOutput: createDeviceSpeechOutput(locale),
     storage: AsyncStorage,
+    textRecognition: deviceTextRecognition,
   };
 }
