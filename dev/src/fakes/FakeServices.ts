@@ -9,6 +9,7 @@ import { FakeLayoutDirection } from './FakeLayoutDirection';
 import { FakeNetwork } from './FakeNetwork';
 import { FakePageImages } from './FakePageImages';
 import { FakeSpeechOutput } from './FakeSpeechOutput';
+import { FakeSpeechRecognition } from './FakeSpeechRecognition';
 import { FakeStorage } from './FakeStorage';
 import { FakeTextRecognition } from './FakeTextRecognition';
 import { FakeClipboard, FakeHaptics, FakeLocale, FakeShare } from './recordingFakes';
@@ -29,6 +30,7 @@ export class FakeServices implements Services {
   readonly proxy = createProxyClient(STUB_PROXY_URL);
   readonly share = new FakeShare();
   readonly speechOutput = new FakeSpeechOutput();
+  readonly speechRecognition = new FakeSpeechRecognition();
   readonly storage = new FakeStorage();
   readonly textRecognition = new FakeTextRecognition();
   systemSettingsOpenCount = 0;

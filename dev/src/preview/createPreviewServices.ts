@@ -3,6 +3,7 @@ import type { Services } from '@mafhoom/mobile/src/services/Services';
 import { previewLayoutDirection } from './previewLayoutDirection';
 import { previewPageImages } from './previewPageImages';
 import { previewTextRecognition } from './previewTextRecognition';
+import { StubSpeechRecognition } from './StubSpeechRecognition';
 
 /** The device adapters wherever they work in a browser, and stand-ins for the rest. */
 export function createPreviewServices(proxyUrl: string): Services {
@@ -11,6 +12,9 @@ export function createPreviewServices(proxyUrl: string): Services {
     layoutDirection: previewLayoutDirection,
     openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
     pageImages: previewPageImages,
+    speechRecognition: new StubSpeechRecognition(
+      new URLSearchParams(window.location.search).get('recognition'),
+    ),
     textRecognition: previewTextRecognition,
   };
 }

@@ -5,6 +5,7 @@ import type { AlbumService } from './AlbumService';
 import type { CameraService } from './CameraService';
 import type { PageImageService } from './PageImageService';
 import type { TextRecognitionService } from './TextRecognitionService';
+import type { SpeechRecognitionService } from './SpeechRecognitionService';
 import type { ProxyClient } from './translation/proxyClient';
 
 export interface StorageService {
@@ -81,6 +82,7 @@ export interface Services {
   proxy: ProxyClient;
   share: ShareService;
   speechOutput: SpeechOutputService;
+  speechRecognition: SpeechRecognitionService;
   storage: StorageService;
   textRecognition: TextRecognitionService;
 }

@@ -6,6 +6,7 @@ import { historyEntrySchema } from './historyEntry';
 import { createHistoryStore, type HistoryState } from './historyStore';
 import { RecordCollection } from './persistence/RecordCollection';
 import { StorageWriter } from './persistence/StorageWriter';
+import { RecognitionController } from './recognition/RecognitionController';
 import { createSessionStore, type SessionState } from './sessionStore';
 import { createDefaultSettings } from './settings';
 import { createSettingsStore, type SettingsState } from './settingsStore';
@@ -15,6 +16,7 @@ import { createSpeechStore, type SpeechState } from './speechStore';
 export interface Stores {
   favourites: StoreApi<FavouritesState>;
   history: StoreApi<HistoryState>;
+  recognition: RecognitionController;
   session: StoreApi<SessionState>;
   settings: StoreApi<SettingsState>;
   speech: StoreApi<SpeechState>;
@@ -24,13 +26,17 @@ export interface Stores {
   loadStoredData(): Promise<void>;
 }
 
-type StoreServices = Pick<Services, 'createId' | 'locale' | 'proxy' | 'speechOutput' | 'storage'>;
+type StoreServices = Pick<
+  Services,
+  'createId' | 'locale' | 'proxy' | 'speechOutput' | 'speechRecognition' | 'storage'
+>;
 
 export function createStores({
   createId,
   locale,
   proxy,
   speechOutput,
+  speechRecognition,
   storage,
 }: StoreServices): Stores {
   const session = createSessionStore();
@@ -43,13 +49,15 @@ export function createStores({
   const settings = createSettingsStore(defaultSettings, storage, writer);
   const favourites = createFavouritesStore(favouriteRecords, createId);
   const history = createHistoryStore(historyRecords, favourites, createId);
+  const speech = createSpeechStore(speechOutput, settings);
 
   return {
     favourites,
     history,
+    recognition: new RecognitionController({ locale, speechRecognition }, settings, speech),
     session,
     settings,
-    speech: createSpeechStore(speechOutput, settings),
+    speech,
     translator: createTextTranslator(proxy),
     writer,
     async loadStoredData() {

@@ -1,4 +1,5 @@
 export { common } from './common';
+export { conversation } from './conversation';
 export { dictionary } from './dictionary';
 export { favourites } from './favourites';
 export { history } from './history';
@@ -6,6 +7,7 @@ export { languages } from './languages';
 export { largeText } from './largeText';
 export { licences } from './licences';
 export { lists } from './lists';
+export { microphone } from './microphone';
 export { more } from './more';
 export { partsOfSpeech } from './partsOfSpeech';
 export { phrases } from './phrases';

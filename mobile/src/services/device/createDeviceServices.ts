@@ -15,6 +15,7 @@ import { deviceLayoutDirection } from './deviceLayoutDirection';
 import { createDeviceNetwork } from './deviceNetwork';
 import { devicePageImages } from './devicePageImages';
 import { createDeviceSpeechOutput } from './deviceSpeechOutput';
+import { createDeviceSpeechRecognition } from './deviceSpeechRecognition';
 import { deviceTextRecognition } from './deviceTextRecognition';
 
 export function createDeviceServices(proxyUrl: string): Services {
@@ -40,6 +41,7 @@ export function createDeviceServices(proxyUrl: string): Services {
     proxy: createProxyClient(proxyUrl),
     share: { shareText: async (message) => void (await Share.share({ message })) },
     speechOutput: createDeviceSpeechOutput(locale),
+    speechRecognition: createDeviceSpeechRecognition(locale),
     storage: AsyncStorage,
     textRecognition: deviceTextRecognition,
   };

@@ -1,0 +1,29 @@
+import { selectLocale } from './selectLocale';
+import type { RecognitionSupport, RecognitionTarget } from './SpeechRecognitionService';
+
+const ARABIC_REGIONS = 'AE BH DZ EG IQ JO KW LB MA OM PS QA SA TN YE'.split(' ');
+
+/** Requested from a recognizer that does not list its locales. */
+const ASSUMED_LOCALES = [
+  ...ARABIC_REGIONS.map((region) => `ar-${region}`),
+  'en-US',
+  'fil-PH',
+  'zh-CN',
+  'zh-TW',
+];
+
+/** Prefers on-device recognition, then the user's region. Returns null if `language` has none. */
+export function selectRecognitionTarget(
+  language: string,
+  { isAvailable, locales, onDeviceLocales }: RecognitionSupport,
+  deviceLocales: readonly string[],
+): RecognitionTarget | null {
+  if (!isAvailable) return null;
+  const onDeviceLocale = selectLocale(language, onDeviceLocales, deviceLocales);
+  if (onDeviceLocale) return { locale: onDeviceLocale, isOnDevice: true };
+
+  const locale = locales
+    ? selectLocale(language, locales, deviceLocales)
+    : (selectLocale(language, [...ASSUMED_LOCALES, ...deviceLocales], deviceLocales) ?? language);
+  return locale ? { locale, isOnDevice: false } : null;
+}
