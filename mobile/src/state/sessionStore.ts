@@ -19,6 +19,8 @@ export interface SessionState {
   entryToReopen: HistoryEntry | null;
   /** The content of Large Text. It is not a route parameter, which would put user text in a URL. */
   largeText: LocalizedText | null;
+  /** The open dictionary list's query, which an entry's route shows after a rotation. */
+  dictionaryQuery: string;
 }
 
 export function createSessionStore(): StoreApi<SessionState> {
@@ -29,5 +31,6 @@ export function createSessionStore(): StoreApi<SessionState> {
     unsavedWork: [],
     entryToReopen: null,
     largeText: null,
+    dictionaryQuery: '',
   }));
 }

@@ -12,6 +12,8 @@ interface NavigationRowProps {
   tone?: Tone;
   title: string;
   description?: string;
+  /** Replaces the chevron, for example with a count. */
+  value?: string;
   /** Marks the row whose detail is open in the other column. */
   isSelected?: boolean;
   onPress: () => void;
@@ -22,6 +24,7 @@ export function NavigationRow({
   tone,
   title,
   description,
+  value,
   isSelected = false,
   onPress,
 }: NavigationRowProps): ReactNode {
@@ -29,7 +32,7 @@ export function NavigationRow({
   return (
     <Touchable
       label={title}
-      accessibilityHint={description}
+      accessibilityHint={description ?? value}
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={[styles.row, isSelected && styles.selected]}
@@ -45,7 +48,13 @@ export function NavigationRow({
           </AppText>
         )}
       </View>
-      <Icon name="chevron-forward" size={18} />
+      {value === undefined ? (
+        <Icon name="chevron-forward" size={18} />
+      ) : (
+        <AppText size={14} weight={600} color="textSecondary">
+          {value}
+        </AppText>
+      )}
     </Touchable>
   );
 }

@@ -1,12 +1,12 @@
 import { findCategory } from '@mafhoom/common/content/phrases';
 import type { DictionaryEntry, Phrase } from '@mafhoom/common/content/types';
 import { getPartnerLanguage } from '@mafhoom/common/languages';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/formatters';
 import { useInterfaceLanguage } from '../../i18n/InterfaceLanguageProvider';
 import { getSourceLanguage, type HistoryEntry } from '../../state/historyEntry';
+import { openDictionaryEntry, openPhrase } from './contentLinks';
 import { TranslationRow, type TranslationRowProps } from './TranslationRow';
 import { useReopenEntry } from './useReopenEntry';
 
@@ -44,9 +44,7 @@ export function PhraseRow({ phrase, ...overrides }: { phrase: Phrase } & RowOver
       source={{ text: phrase[sourceLanguage], language: sourceLanguage }}
       result={{ text: phrase[resultLanguage], language: resultLanguage }}
       favourite={{ kind: 'phrase', refId: phrase.id }}
-      onPress={() =>
-        router.navigate(`/phrases/${phrase.categoryId}?phraseId=${phrase.id}`, { withAnchor: true })
-      }
+      onPress={() => openPhrase(phrase)}
       {...overrides}
     />
   );
@@ -63,7 +61,7 @@ export function DictionaryEntryRow({
       source={{ text: entry.word, language: 'en' }}
       result={{ text: entry.meaningAr, language: 'ar' }}
       favourite={{ kind: 'word', refId: entry.id }}
-      onPress={() => router.navigate(`/more/dictionary/${entry.id}`, { withAnchor: true })}
+      onPress={() => openDictionaryEntry(entry.id)}
       {...overrides}
     />
   );

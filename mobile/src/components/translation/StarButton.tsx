@@ -6,14 +6,24 @@ import { useFavourites, usePlayHaptic, useStores } from '../../state/storeHooks'
 import type { ColorName } from '../../theme/tokens';
 import { IconButton } from '../controls/IconButton';
 
+interface StarButtonProps {
+  kind: FavouriteKind;
+  refId: string;
+  outlineColor?: ColorName;
+}
+
 /** Stars a history entry, phrase or dictionary entry. */
-export function StarButton({ kind, refId }: { kind: FavouriteKind; refId: string }): ReactNode {
+export function StarButton({
+  kind,
+  refId,
+  outlineColor = 'textSecondary',
+}: StarButtonProps): ReactNode {
   const { toggleFavourite } = useStores().favourites.getState();
   const isStarred = useFavourites((state) => findFavourite(state, kind, refId) !== undefined);
   return (
     <StarToggle
       isStarred={isStarred}
-      outlineColor="textSecondary"
+      outlineColor={outlineColor}
       onToggle={() => toggleFavourite(kind, refId)}
     />
   );

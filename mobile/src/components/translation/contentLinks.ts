@@ -1,0 +1,12 @@
+import type { Phrase } from '@mafhoom/common/content/types';
+import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
+
+export function openPhrase({ id, categoryId }: Phrase): void {
+  router.navigate(`/phrases/${categoryId}?phraseId=${id}`, { withAnchor: true });
+}
+
+export function openDictionaryEntry(entryId: string): void {
+  Keyboard.dismiss();
+  router.navigate(`/more/dictionary/${entryId}`, { withAnchor: true });
+}
