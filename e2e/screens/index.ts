@@ -1,2 +1,4 @@
+export { conversationStates } from './conversationStates';
+export { libraryStates } from './libraryStates';
 export { settingsStates } from './settingsStates';
 export { translateStates } from './translateStates';

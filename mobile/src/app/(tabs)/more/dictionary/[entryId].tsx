@@ -1,0 +1,1 @@
+export { DictionaryEntryScreen as default } from '../../../../modules/dictionary/ui/DictionaryEntryScreen';

@@ -1,0 +1,3 @@
+export { PhrasesLayout as default } from '../../../modules/phrases/ui/PhrasesLayout';
+
+export const unstable_settings = { anchor: 'index' };
