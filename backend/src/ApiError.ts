@@ -31,3 +31,7 @@ export class ApiError extends HTTPException {
     super(STATUS_BY_ERROR_CODE[code], { message });
   }
 }
+
+export function createRequestAbortedError(): ApiError {
+  return new ApiError('request_aborted', 'The client closed the connection.');
+}

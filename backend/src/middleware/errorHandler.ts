@@ -1,6 +1,6 @@
 import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
-import { ApiError } from '../ApiError';
+import { ApiError, createRequestAbortedError } from '../ApiError';
 import {
   ModelLoadError,
   ModelNotInstalledError,
@@ -26,6 +26,8 @@ export function convertToApiError(error: Error): ApiError {
   if (error instanceof HTTPException) {
     return new ApiError('malformed_json', 'The request body is not valid JSON.');
   }
+  // Node's request stream fails with this code when the client disconnects during the upload.
+  if ('code' in error && error.code === 'ECONNRESET') return createRequestAbortedError();
   const knownError = KNOWN_ERRORS.find(({ errorClass }) => error instanceof errorClass);
   return knownError
     ? new ApiError(knownError.code, error.message)

@@ -1,7 +1,7 @@
 import { REQUEST_TIMEOUT_MS } from '@mafhoom/common/api';
 import type { MiddlewareHandler } from 'hono';
 import { timeout } from 'hono/timeout';
-import { ApiError } from '../ApiError';
+import { ApiError, createRequestAbortedError } from '../ApiError';
 
 /** Shorter than the app's timeout, so that the error response reaches the app. */
 export const SERVER_TIMEOUT_MS = REQUEST_TIMEOUT_MS - 1000;
@@ -19,7 +19,7 @@ export function limitRequestDuration(): MiddlewareHandler<AbortSignalEnv> {
     const controller = new AbortController();
     context.set('abortSignal', controller.signal);
     context.req.raw.signal.addEventListener('abort', () => {
-      controller.abort(new ApiError('request_aborted', 'The client closed the connection.'));
+      controller.abort(createRequestAbortedError());
     });
     const enforceTimeout = timeout(SERVER_TIMEOUT_MS, () => {
       const error = new ApiError('timeout', `The request exceeded ${SERVER_TIMEOUT_MS} ms.`);

@@ -62,6 +62,16 @@ describe('an invalid request', () => {
     expect(await readError(response)).toMatchObject({ status: 422, code: 'text_too_complex' });
   });
 
+  it('whose upload is interrupted is not a server error', async () => {
+    const { sendRequest } = await createTestApp();
+    const resetError = Object.assign(new Error('aborted'), { code: 'ECONNRESET' });
+    const body = new ReadableStream({ pull: (controller) => controller.error(resetError) });
+
+    const response = await sendRequest('/translate', { body });
+
+    expect(await readError(response)).toMatchObject({ status: 400, code: 'request_aborted' });
+  });
+
   it('with another media type gets 415', async () => {
     const { sendRequest } = await createTestApp();
     const headers = { 'Content-Type': 'text/plain' };

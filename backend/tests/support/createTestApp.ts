@@ -10,7 +10,7 @@ interface TestAppOptions extends Partial<Pick<AppOptions, 'engine' | 'middleware
 
 export interface RequestOptions {
   method?: string;
-  /** A string is sent as it is, and an object as JSON. */
+  /** A string or a stream is sent as it is, and any other object as JSON. */
   body?: string | object;
   headers?: Record<string, string>;
   /** The address that the simulated socket reports. */
@@ -35,7 +35,9 @@ export async function createTestApp(options: TestAppOptions = {}) {
     const init = {
       method,
       headers: { 'Content-Type': 'application/json', ...headers },
-      body: typeof body === 'object' ? JSON.stringify(body) : body,
+      body:
+        typeof body === 'string' || body instanceof ReadableStream ? body : JSON.stringify(body),
+      duplex: 'half',
     };
     return app.request(path, init, { incoming: { socket: { remoteAddress } } });
   }
