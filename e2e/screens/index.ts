@@ -1,3 +1,4 @@
+export { cameraStates } from './cameraStates';
 export { conversationStates } from './conversationStates';
 export { libraryStates } from './libraryStates';
 export { settingsStates } from './settingsStates';

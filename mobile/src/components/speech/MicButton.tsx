@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getMicPhase, type MicId } from '../../state/recognition/recognitionState';
 import { useRecognition } from '../../state/recognition/useRecognition';
+import { useIsOnline } from '../../state/storeHooks';
 import { useTheme } from '../../theme/ThemeContext';
 import { RADIUS, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { BUTTON_VARIANTS } from '../controls/buttonVariants';
@@ -29,7 +30,7 @@ interface MicButtonProps {
   language: string;
   variant: 'filled' | 'tonal' | 'accent';
   size?: number;
-  /** Disables the button, except for stopping a recording in progress. */
+  /** Disables the button as being offline does, except for stopping a recording in progress. */
   disabledReason?: string;
   /** Shows the consent prompt upright for the person opposite. */
   isRotated?: boolean;
@@ -51,7 +52,8 @@ export function MicButton({
   const { colors } = useTheme();
   const phase = useRecognition((state) => getMicPhase(state, micId));
   const isAnyMicActive = useRecognition((state) => state.phase !== 'idle');
-  const pressHandlers = useMicPress(micId, onStart);
+  const { pressHandlers, isPressPending } = useMicPress(micId, onStart);
+  const disabledHint = useIsOnline() ? disabledReason : t('microphone.offline');
   const isListening = phase === 'listening';
   const { background, foreground } = MIC_VARIANTS[isListening ? 'recording' : variant];
 
@@ -62,9 +64,9 @@ export function MicButton({
       {isListening && <MicPulse />}
       <Touchable
         label={isListening ? t('microphone.stop') : label}
-        accessibilityHint={disabledReason}
+        accessibilityHint={disabledHint}
         aria-busy={phase === 'finishing'}
-        isDisabled={phase === 'idle' && (isAnyMicActive || disabledReason !== undefined)}
+        isDisabled={phase === 'idle' && (isAnyMicActive || disabledHint !== undefined)}
         pressRetentionOffset={HOLD_RETENTION_OFFSET}
         cancelable={false}
         style={[styles.button, { width: size, height: size, backgroundColor: colors[background] }]}
@@ -72,8 +74,9 @@ export function MicButton({
       >
         <Icon name={isListening ? 'stop' : 'mic'} size={size * 0.46} color={foreground} />
       </Touchable>
+      {/* A sheet that opens under the finger could receive the end of the same tap. */}
       <RemoteRecognitionSheet
-        isOpen={phase === 'requesting-consent'}
+        isOpen={phase === 'requesting-consent' && !isPressPending}
         language={language}
         isRotated={isRotated}
       />

@@ -14,6 +14,7 @@ export const conversation = defineStrings({
     ar: 'لا يتعرّف الجهاز على الكلام بهذه اللغة',
   },
   listening: { en: 'Listening…', ar: 'نستمع إليك…' },
+  otherIsSpeaking: { en: 'The other person is talking', ar: 'الطرف الآخر يتحدث' },
   speaking: { en: 'Speaking…', ar: 'جارٍ النطق…' },
   replayHint: { en: 'Speaks the translation again', ar: 'يعيد نطق الترجمة' },
   interruptedTurn: { en: 'Stopped before the end', ar: 'توقف الاستماع قبل أن تُكمل' },

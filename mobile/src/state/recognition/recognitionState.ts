@@ -38,6 +38,15 @@ export function isTranscribing(state: RecognitionState, id: MicId): boolean {
   return phase === 'listening' || phase === 'finishing';
 }
 
+/** Returns the last failure of the microphone `id`, unless its language has changed since. */
+export function getMicFailure(
+  { micId, failure }: RecognitionState,
+  id: MicId,
+  language: string,
+): RecognitionFailure | null {
+  return micId === id && failure?.language === language ? failure : null;
+}
+
 /** Returns why `language` cannot be recognized. Unknown support counts as supported. */
 export function findSupportFailure(
   support: RecognitionSupport | null,

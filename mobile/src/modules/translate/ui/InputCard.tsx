@@ -7,11 +7,16 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { Card } from '../../../components/layout/Card';
 import { AppText } from '../../../components/text/AppText';
 import { AppTextInput } from '../../../components/text/AppTextInput';
+import { isTranscribing } from '../../../state/recognition/recognitionState';
+import { useRecognition } from '../../../state/recognition/useRecognition';
 import { useSetting } from '../../../state/storeHooks';
 import { SPACING } from '../../../theme/tokens';
 import { getContentFontSize } from '../../../theme/typography';
 import { useIsTwoColumn } from '../../../theme/useIsTwoColumn';
 import type { TranslateController } from '../logic/TranslateController';
+import { useDictationLanguage } from '../logic/useDictationLanguage';
+import { useTextWithDictation } from '../logic/useTextWithDictation';
+import { DictationButton, DictationFailure, DictationStatus } from './DictationControls';
 import { PasteButton } from './PasteButton';
 
 const countFormat = new Intl.NumberFormat('en-US');
@@ -24,11 +29,13 @@ interface InputCardProps {
 export function InputCard({ controller, style }: InputCardProps): ReactNode {
   const { t } = useTranslation();
   const isEmpty = useStore(controller.store, ({ text }) => text === '');
+  const isDictating = useRecognition((state) => isTranscribing(state, 'dictation'));
+  const dictationLanguage = useDictationLanguage(controller);
   return (
-    <View style={style}>
+    <View style={[styles.container, style]}>
       <Card style={styles.card}>
         <View style={styles.inputRow}>
-          <SourceInput controller={controller} />
+          <SourceInput controller={controller} isDictating={isDictating} />
           {!isEmpty && (
             <IconButton
               label={t('translate.clear')}
@@ -40,21 +47,34 @@ export function InputCard({ controller, style }: InputCardProps): ReactNode {
           )}
         </View>
         <View style={styles.footer}>
-          <CharacterCounter controller={controller} />
+          {isDictating ? (
+            <DictationStatus language={dictationLanguage} />
+          ) : (
+            <CharacterCounter controller={controller} />
+          )}
           <View style={styles.actions}>
-            <PasteButton controller={controller} isProminent={isEmpty} />
+            {!isDictating && <PasteButton controller={controller} isProminent={isEmpty} />}
+            <DictationButton
+              controller={controller}
+              language={dictationLanguage}
+              isProminent={isEmpty}
+            />
           </View>
         </View>
       </Card>
+      <DictationFailure language={dictationLanguage} />
     </View>
   );
 }
 
-function SourceInput({ controller }: InputCardProps): ReactNode {
+function SourceInput({
+  controller,
+  isDictating,
+}: InputCardProps & { isDictating: boolean }): ReactNode {
   const { t } = useTranslation();
   const isTwoColumn = useIsTwoColumn();
   const source = useSetting('lastSource');
-  const text = useStore(controller.store, (state) => state.text);
+  const text = useTextWithDictation(controller);
   const detectedLanguage = useStore(
     controller.store,
     (state) => state.translation?.detectedLang ?? undefined,
@@ -62,7 +82,8 @@ function SourceInput({ controller }: InputCardProps): ReactNode {
   return (
     <AppTextInput
       label={t('translate.inputLabel')}
-      placeholder={t('translate.placeholder')}
+      placeholder={t(isDictating ? 'microphone.speakNow' : 'translate.placeholder')}
+      readOnly={isDictating}
       value={text}
       language={source === AUTO_DETECT ? detectedLanguage : source}
       size={getContentFontSize(text)}
@@ -83,6 +104,7 @@ function CharacterCounter({ controller }: InputCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  container: { gap: SPACING.md },
   card: { flexGrow: 1, paddingBottom: SPACING.md },
   inputRow: { flexGrow: 1, flexDirection: 'row' },
   // The height limit keeps the result in view above the keyboard.
