@@ -1,7 +1,6 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
 import { useIsTwoColumn } from '../../theme/useIsTwoColumn';
+import { useBackButton } from '../layout/useBackButton';
 
 interface ListSelection {
   selectedId: string | undefined;
@@ -19,16 +18,7 @@ export function useListSelection(openDetailRoute: (id: string) => void): ListSel
   const [selectedId, setSelectedId] = useState<string>();
   const isListCovered = !isTwoColumn && selectedId !== undefined;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isListCovered) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedId(undefined);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isListCovered]),
-  );
+  useBackButton(isListCovered ? () => setSelectedId(undefined) : null);
 
   return {
     selectedId,

@@ -5,7 +5,7 @@ import { usePlayHaptic } from '../../state/storeHooks';
 import { IconButton } from '../controls/IconButton';
 import { useShowToast } from '../overlays/ToastHost';
 
-export function CopyButton({ text }: { text: string }): ReactNode {
+export function CopyButton({ text, label }: { text: string; label?: string }): ReactNode {
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const showToast = useShowToast();
@@ -19,7 +19,7 @@ export function CopyButton({ text }: { text: string }): ReactNode {
 
   return (
     <IconButton
-      label={t('result.copy')}
+      label={label ?? t('result.copy')}
       icon="copy-outline"
       onPress={() => copyText().catch(() => showToast(t('result.copyFailed')))}
     />

@@ -1,13 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../services/ServicesContext';
 import type { Translation } from '../../state/historyEntry';
 import { SPACING } from '../../theme/tokens';
-import { IconButton } from '../controls/IconButton';
-import { useShowToast } from '../overlays/ToastHost';
 import { CopyButton } from './CopyButton';
 import { LargeTextButton } from './LargeTextButton';
+import { ShareButton } from './ShareButton';
 import { SpeakButton } from './SpeakButton';
 import { TranslationStarButton } from './StarButton';
 
@@ -25,9 +22,6 @@ export function ResultActions({
   onBeforeStar,
   children,
 }: ResultActionsProps): ReactNode {
-  const { t } = useTranslation();
-  const { share } = useServices();
-  const showToast = useShowToast();
   const { resultText: text, targetLang: language } = translation;
   return (
     <View style={styles.actions}>
@@ -36,11 +30,7 @@ export function ResultActions({
         {children}
         <LargeTextButton text={text} language={language} />
         <CopyButton text={text} />
-        <IconButton
-          label={t('result.share')}
-          icon="share-outline"
-          onPress={() => share.shareText(text).catch(() => showToast(t('result.shareFailed')))}
-        />
+        <ShareButton text={text} />
         {canStar && <TranslationStarButton translation={translation} onBeforeStar={onBeforeStar} />}
       </View>
     </View>
