@@ -1,4 +1,15 @@
+import type { ReactNode } from 'react';
+import { ScanProvider } from '../modules/camera/ui/ScanProvider';
+import { RootLayout } from '../modules/shell/ui/RootLayout';
+
 export { CrashScreen as ErrorBoundary } from '../modules/shell/ui/CrashScreen';
-export { RootLayout as default } from '../modules/shell/ui/RootLayout';
 
 export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AppLayout(): ReactNode {
+  return (
+    <ScanProvider>
+      <RootLayout />
+    </ScanProvider>
+  );
+}

@@ -1,3 +1,4 @@
+export { camera } from './camera';
 export { common } from './common';
 export { conversation } from './conversation';
 export { dictionary } from './dictionary';
