@@ -30,7 +30,9 @@ def distort_geometry(sample: Sample, random: Random) -> Sample:
     coefficients = (1, slant, -slant * ink.height / 2, skew, 1, -skew * ink.width / 2)
     ink = ink.transform(ink.size, Image.Transform.AFFINE, coefficients, Image.Resampling.BILINEAR)
     _, top, _, bottom = ink.getbbox() or (0, 0, *ink.size)
-    return Sample(ink.crop((0, top - 1, ink.width, bottom + 1)), np.pad(sample.column_classes, MARGIN))
+    return Sample(
+        ink.crop((0, top - 1, ink.width, bottom + 1)), np.pad(sample.column_classes, MARGIN)
+    )
 
 
 def add_surroundings(sample: Sample, random: Random) -> Sample:
@@ -49,14 +51,26 @@ def add_surroundings(sample: Sample, random: Random) -> Sample:
     return Sample(ink, sample.column_classes)
 
 
+def create_shading(width: int, height: int, random: Random) -> np.ndarray:
+    """Returns smooth, faint patches, as a picture or a shadow behind the text leaves them."""
+    size = (2 + 2 * width // height, 3)
+    noise = Image.frombytes("L", size, random.randbytes(size[0] * size[1]))
+    levels = np.asarray(noise.resize((width, height), Image.Resampling.BICUBIC)) / 255
+    return levels**3 * random.uniform(0.2, 0.6)
+
+
 def simulate_camera(sample: Sample, random: Random) -> Sample:
     """Applies limited resolution, blur, noise, JPEG compression and contrast stretching."""
     height = max(11, round(sample.ink.height * random.uniform(0.38, 1.1)))
-    sample = scale_to_height(sample, height, stretch=random.uniform(0.8, 1.25))
+    sample = scale_to_height(sample, height, stretch=random.uniform(0.72, 1.25))
     blurred = sample.ink.filter(ImageFilter.GaussianBlur(random.triangular(0.1, 1.1, 0.3)))
     # The exponent thickens or thins the strokes, as ink spread and overexposure do.
     coverage = (np.asarray(blurred, np.float32) / 255) ** random.uniform(0.65, 1.4)
-    noise = np.random.default_rng(random.getrandbits(32)).standard_normal(coverage.shape, np.float32)
+    if random.random() < 0.12:
+        coverage = np.maximum(coverage, create_shading(*sample.ink.size, random))
+    noise = np.random.default_rng(random.getrandbits(32)).standard_normal(
+        coverage.shape, np.float32
+    )
     exposure = 40 + coverage * random.uniform(80, 200) + noise * random.uniform(0, 7)
 
     buffer = BytesIO()

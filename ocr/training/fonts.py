@@ -23,7 +23,8 @@ def list_debian_patterns(names: str) -> list[str]:
 FAMILY_PATTERNS = {
     "train": [
         # Listed twice because contemporary designs are common on menus and rare in Debian.
-        *2 * list_fontsource_patterns(
+        *2
+        * list_fontsource_patterns(
             "alexandria aref-ruqaa baloo-bhaijaan-2 cairo cascadia-code changa lalezar lemonada "
             "reem-kufi rubik scheherazade-new"
         ),
@@ -51,7 +52,9 @@ FAMILY_PATTERNS = {
     ),
 }
 
-LATIN_PATTERNS = list_debian_patterns("C059* DejaVuSerif* FreeSans* Liberation* Nimbus* P052* URW* Z003*")
+LATIN_PATTERNS = list_debian_patterns(
+    "C059* DejaVuSerif* FreeSans* Liberation* Nimbus* P052* URW* Z003*"
+)
 
 
 @dataclass(frozen=True, eq=False)
@@ -68,7 +71,10 @@ def load_font(path: Path) -> Font:
 
 def load_subsets(path: Path) -> list[Font]:
     """Returns the font at `path` and its Latin subset, which Fontsource ships as another file."""
-    return [load_font(path), load_font(path.with_name("-latin-".join(path.name.rsplit("-arabic-", 1))))]
+    return [
+        load_font(path),
+        load_font(path.with_name("-latin-".join(path.name.rsplit("-arabic-", 1)))),
+    ]
 
 
 def find_families(assets_directory: Path, patterns: list[str]) -> list[list[Path]]:

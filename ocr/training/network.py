@@ -1,6 +1,7 @@
 """The convolutional column classifier, and its export for ocr/src/digits/network.ts."""
 
 from base64 import b64encode
+from copy import deepcopy
 
 import torch
 from torch import Tensor, nn
@@ -46,9 +47,15 @@ class ColumnClassifier(nn.Module):
         )
         self.head = nn.Conv2d(CONTEXT_CHANNEL_COUNT, COLUMNS_PER_POSITION * CLASS_COUNT, 1)
 
-    def forward(self, ink: Tensor) -> Tensor:
-        """Maps (batch, 1, INPUT_HEIGHT, width) to logits of shape (batch, width, CLASS_COUNT)."""
-        return self.head(self.blocks(ink)).permute(0, 2, 3, 1).reshape(len(ink), -1, CLASS_COUNT)
+    def forward(self, ink: Tensor) -> tuple[Tensor, list[Tensor]]:
+        """Returns logits of shape (batch, width, CLASS_COUNT) and the output of each block."""
+        features = ink
+        activations = []
+        for block in self.blocks:
+            features = block(features)
+            activations.append(features)
+        logits = self.head(features).permute(0, 2, 3, 1).reshape(len(ink), -1, CLASS_COUNT)
+        return logits, activations
 
 
 def round_values(values: Tensor) -> list[float]:
@@ -77,7 +84,7 @@ def export_layer(convolution: nn.Conv2d, is_residual: bool, has_relu: bool) -> d
 
 
 def export_model(model: ColumnClassifier) -> dict[str, object]:
-    model.eval()
+    model = deepcopy(model).eval()
     layers = []
     for block in model.blocks:
         convolution = fuse_conv_bn_eval(block.convolution, block.normalization)

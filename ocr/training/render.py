@@ -85,7 +85,9 @@ def render_tokens(tokens: list[Token], fonts: list[Font], random: Random) -> Sam
             draw_number(token.text)
         else:
             draw_bitmap(select_bitmap(token.text, fonts))
-        if not token.is_attached:
+        if token.is_attached:
+            pen_x += FONT_SIZE * random.uniform(0, 0.06)
+        else:
             pen_x += space_width * (random.uniform(1, 3) if random.random() < 0.1 else 1)
 
     image = Image.fromarray(canvas[:, : round(pen_x) + CANVAS_MARGIN])

@@ -12,9 +12,9 @@ TO_ARABIC_INDIC = str.maketrans("0123456789", DIGITS)
 # N is a digit from 1 to 9, and D any digit. The value is the relative frequency.
 NUMBER_FORMATS = {
     "N": 14, "ND": 26, "N0": 6, "NDD": 10, "ND0": 3, "N00": 3, "NDDD": 4, "N000": 1, "1DDD": 2,
-    "20DD": 2, "0DD": 1, "0DDDDDDDDD": 2, "NDDDDDD": 2, "N.DD": 2, "ND.D0": 3, "N.D00": 1,
-    "0.ND": 1, "N٫D": 2, "ND٫DD": 2, "ND,D0": 1, "N٬DDD": 1, "ND,D00": 1, "N:D0": 2, "DD:DD": 2,
-    "20DD/N/DD": 1, "DD/DD": 1,
+    "20DD": 2, "0NDD": 0.4, "0NDDDDDDDD": 2, "NDDDDDD": 2, "N.DD": 2, "ND.D0": 3, "N.D00": 1,
+    "0.ND": 1, "N٫D": 2, "ND٫DD": 2, "ND,D0": 1, "N٬DD0": 2, "ND,D00": 1, "N:D0": 2, "1D:D0": 1,
+    "0N:DD": 1, "20DD/N/DD": 1, "DD/DD": 1,
 }  # fmt: skip
 
 PREFIXES = ["ال"] * 6 + ["و", "وال", "بال", "لل", "ا", "الا"] + [""] * 14
@@ -25,6 +25,7 @@ SHORT_WORDS = (
 UNITS = "ريال درهم جنيه دينار ليرة ر.س د.إ د.ك ج.م ج م هـ ص كم ٪ %".split()
 VOWEL_MARKS = "\u064b\u064c\u064d\u064e\u064f\u0650\u0651\u0652"
 DUAL_JOINING_LETTER = re.compile("([بتثجحخسشصضطعغفقكمنهي])(?=.)")
+LATIN_ENDINGS = [*".,:!"] + [""] * 20
 SYMBOLS = [*"--/|:*•+=.&$!", "...", ".."]
 
 
@@ -54,7 +55,9 @@ class TextGenerator:
     def create_western_number(self) -> str:
         [template] = self.random.choices(list(NUMBER_FORMATS), list(NUMBER_FORMATS.values()))
         minimums = {"N": 1, "D": 0}
-        return re.sub("[ND]", lambda match: str(self.random.randint(minimums[match[0]], 9)), template)
+        return re.sub(
+            "[ND]", lambda match: str(self.random.randint(minimums[match[0]], 9)), template
+        )
 
     def create_arabic_word(self) -> str:
         random = self.random
@@ -87,33 +90,35 @@ class TextGenerator:
     def add_punctuation(self, tokens: list[Token]) -> list[Token]:
         random = self.random
         draw = random.random()
-        if draw < 0.12:
+        if draw < 0.16:
             return [*tokens, Token(random.choice("....،،،,::؛!؟-"), is_attached=True)]
-        if draw < 0.17:
+        if draw < 0.21:
             return [*tokens, Token(random.choice(SYMBOLS))]
-        if draw < 0.19:
+        if draw < 0.23:
             leader = Token("." * random.randint(4, 12))
             return random.choice([[*tokens, leader], [leader, *tokens]])
-        if draw < 0.22:
+        if draw < 0.26:
             opening, closing = random.choice([")(", ")(", "][", '""', "»«"])
             first = Token(tokens[0].text, is_attached=True)
             return [Token(opening), first, *tokens[1:], Token(closing, is_attached=True)]
         return tokens
 
-    def create_line(self) -> list[Token]:
-        """Returns the tokens of one line from right to left."""
+    def create_latin_line(self) -> list[Token]:
+        endings = self.random.choices(LATIN_ENDINGS, k=self.random.choice([1, 1, 2, 3]))
+        return [Token(self.create_latin_word() + ending) for ending in endings]
+
+    def create_list_marker(self) -> list[Token]:
+        digit, mark = self.random.choice(DIGITS[1:]), self.random.choice("..--ـ(")
+        return [Token(digit), Token(mark, is_attached=self.random.random() < 0.7)]
+
+    def create_sentence(self) -> list[Token]:
         random = self.random
-        draw = random.random()
-        if draw < 0.3:
-            return self.create_quantity()
-        if draw < 0.48:
-            endings = [*".,:!"] + [""] * 20
-            word_count = random.choice([1, 1, 2, 3])
-            return [Token(self.create_latin_word() + random.choice(endings)) for _ in range(word_count)]
         tokens: list[Token] = []
+        if random.random() < 0.12:
+            tokens += [*self.create_list_marker(), Token(self.create_arabic_word())]
         for _ in range(random.randint(1, 6)):
             follows_number = any(token.is_arabic_indic_number for token in tokens[-1:])
-            if random.random() < (0.1 if follows_number else 0.33):
+            if random.random() < (0.15 if follows_number else 0.33):
                 phrase = self.create_quantity()
             elif random.random() < 0.1:
                 phrase = [Token(self.create_latin_word())]
@@ -121,3 +126,15 @@ class TextGenerator:
                 phrase = [Token(self.create_arabic_word())]
             tokens += self.add_punctuation(phrase)
         return tokens
+
+    def create_line(self) -> list[Token]:
+        """Returns the tokens of one line from right to left."""
+        draw = self.random.random()
+        if draw < 0.26:
+            return self.create_quantity()
+        if draw < 0.48:
+            return self.create_latin_line()
+        if draw < 0.52:
+            word_fragment = self.create_arabic_word()[: self.random.randint(1, 3)]
+            return [Token(word_fragment)]
+        return self.create_sentence()

@@ -18,6 +18,8 @@ WINDOW_WIDTH = 640
 WINDOW_MARGIN = 16
 MAX_LEARNING_RATE = 5e-3
 WEIGHT_DECAY = 0.05
+# Inference skips zero activations, so a sparser network is faster.
+DENSITY_PENALTY = 0.08
 WARP_CELL_SIZE = 8
 WARP_DEVIATION_PIXELS = 0.6
 LOG_INTERVAL = 1000
@@ -32,7 +34,9 @@ def load_training_data(data_directory: Path) -> tuple[Tensor, Tensor]:
 
 def warp_randomly(ink: Tensor) -> Tensor:
     """Applies an elastic distortion, which varies glyph shapes beyond the available fonts."""
-    coarse_shifts = torch.randn(1, 2, INPUT_HEIGHT // WARP_CELL_SIZE, WINDOW_WIDTH // WARP_CELL_SIZE)
+    coarse_shifts = torch.randn(
+        1, 2, INPUT_HEIGHT // WARP_CELL_SIZE, WINDOW_WIDTH // WARP_CELL_SIZE
+    )
     shifts = functional.interpolate(coarse_shifts, ink.shape[2:], mode="bilinear")
     pixel_size = torch.tensor([2 / WINDOW_WIDTH, 2 / INPUT_HEIGHT])
     identity = functional.affine_grid(torch.eye(2, 3)[None], [1, *ink.shape[1:]], False)
@@ -47,27 +51,39 @@ def sample_batch(columns: Tensor, classes: Tensor) -> tuple[Tensor, Tensor]:
     return warp_randomly(ink), torch.stack([classes[window] for window in windows]).long()
 
 
-def train_model(columns: Tensor, classes: Tensor, step_count: int) -> ColumnClassifier:
+def estimate_density(features: Tensor) -> Tensor:
+    """Returns a differentiable estimate of the nonzero fraction: the Hoyer-square measure."""
+    channels = features.transpose(0, 1).flatten(1)
+    return (channels.mean(dim=1).square() / (channels.square().mean(dim=1) + 1e-4)).mean()
+
+
+def train_model(columns: Tensor, classes: Tensor, step_count: int, output_path: Path) -> None:
     model = ColumnClassifier().to(memory_format=torch.channels_last)
     optimizer = torch.optim.AdamW(model.parameters(), weight_decay=WEIGHT_DECAY, fused=True)
     schedule = torch.optim.lr_scheduler.OneCycleLR(
         optimizer, MAX_LEARNING_RATE, step_count, pct_start=0.05, anneal_strategy="linear"
     )
-    scored = slice(WINDOW_MARGIN, -WINDOW_MARGIN)
+    scored_columns = slice(WINDOW_MARGIN, -WINDOW_MARGIN)
     loss_sum = 0.0
     for step in range(1, step_count + 1):
         ink, targets = sample_batch(columns, classes)
-        logits = model(ink)
-        loss = functional.cross_entropy(logits[:, scored].flatten(0, 1), targets[:, scored].flatten())
+        logits, activations = model(ink)
+        loss = functional.cross_entropy(
+            logits[:, scored_columns].flatten(0, 1), targets[:, scored_columns].flatten()
+        )
+        density = torch.stack([estimate_density(features[:1]) for features in activations]).mean()
         optimizer.zero_grad()
-        loss.backward()
+        (loss + DENSITY_PENALTY * density).backward()
         optimizer.step()
         schedule.step()
         loss_sum += loss.item()
         if step % LOG_INTERVAL == 0:
-            print(f"step={step} loss={loss_sum / LOG_INTERVAL:.4f}", flush=True)
+            print(
+                f"step={step} loss={loss_sum / LOG_INTERVAL:.4f} density={density:.2f}", flush=True
+            )
             loss_sum = 0.0
-    return model
+        if step % LOG_INTERVAL == 0 or step == step_count:
+            output_path.write_text(json.dumps(export_model(model), ensure_ascii=False), "utf-8")
 
 
 def main() -> None:
@@ -81,8 +97,8 @@ def main() -> None:
     torch.manual_seed(arguments.seed)
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
-    model = train_model(*load_training_data(arguments.data_directory), arguments.step_count)
-    arguments.output_path.write_text(json.dumps(export_model(model), ensure_ascii=False), "utf-8")
+    columns, classes = load_training_data(arguments.data_directory)
+    train_model(columns, classes, arguments.step_count, arguments.output_path)
 
 
 if __name__ == "__main__":

@@ -22,7 +22,7 @@ interface CharacterReading {
 const LENIENT_THRESHOLD = 0.25;
 const STRICT_THRESHOLD = 0.6;
 const MIN_CHARACTER_CONFIDENCE = 0.8;
-/** Below this median `numberProbability`, a span is taken for letters that resemble digits. */
+/** Below this peak `numberProbability`, a span is taken for letters that resemble digits. */
 const MIN_NUMBER_PROBABILITY = 0.9;
 
 const NUMBER_PATTERN = /^[٠-٩]+(?:[.,:/][٠-٩]+)*$/;
@@ -70,7 +70,9 @@ function joinCharacters(readings: readonly CharacterReading[]): string {
 function readNumber(columns: readonly ColumnPrediction[]): string | null {
   const readings = readCharacters(columns, STRICT_THRESHOLD);
   const text = joinCharacters(readings);
+  const numberProbabilities = columns.map((column) => column.numberProbability);
   const isConfident =
+    findSpansAbove(numberProbabilities, STRICT_THRESHOLD).length === 1 &&
     NUMBER_PATTERN.test(text) &&
     text === joinCharacters(readCharacters(columns, LENIENT_THRESHOLD)) &&
     readings.every(({ confidence }) => confidence >= MIN_CHARACTER_CONFIDENCE);

@@ -40,7 +40,10 @@ function applyLayer(input: FeatureMap, layer: Layer): FeatureMap {
     for (let index = 0; index < data.length; index++) data[index] += input.data[index];
   }
   if (layer.hasRelu) {
-    for (let index = 0; index < data.length; index++) data[index] = Math.max(0, data[index]);
+    for (let index = 0; index < data.length; index++) {
+      // Equal to Math.max(0, value), without its unpredictable branch.
+      data[index] = (data[index] + Math.abs(data[index])) / 2;
+    }
   }
   return output;
 }
