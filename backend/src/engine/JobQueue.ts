@@ -23,7 +23,7 @@ const SHORT_JOB_LIMIT_FACTOR = 1.25;
 export const MAX_BYPASS_COUNT = 4;
 
 /** A smaller batch loses more to the runtime's fixed costs than it gains from parallelism. */
-const MIN_BATCH_TOKEN_COUNT = 80;
+const MIN_BATCH_TOKEN_COUNT = 60;
 
 function countPendingTokens(jobs: TranslationJob[]): number {
   return jobs.reduce((sum, job) => sum + job.pendingTokenCount, 0);

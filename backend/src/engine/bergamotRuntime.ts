@@ -29,6 +29,7 @@ function createGemmImports(
   return Object.fromEntries(entries);
 }
 
+/** The script assigns to global variables, so only a thread's latest instance is usable. */
 export async function instantiateRuntime(wasmModule: WebAssembly.Module): Promise<BergamotRuntime> {
   const filename = require.resolve(`${RUNTIME_SPECIFIER}.js`);
   const runScript = compileFunction(await readFile(filename, 'utf8'), ['Module'], { filename });
