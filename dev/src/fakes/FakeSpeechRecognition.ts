@@ -20,7 +20,7 @@ export class FakeSpeechRecognition implements SpeechRecognitionService {
     locales: null,
     onDeviceLocales: ['ar-SA', 'en-US'],
   };
-  isPermissionGranted = false;
+  isPermissionGranted = true;
   /** The user's answer to the system prompt. A pending promise keeps the prompt open. */
   permissionAnswer: boolean | Promise<boolean> = true;
   permissionRequestCount = 0;

@@ -15,6 +15,8 @@ const WORD_INTERVAL_MS = 220;
 const SCRIPTS: Record<string, string[]> = {
   'en-US': ['Where is the station?', 'Where can I buy a ticket?', 'Thank you for your help.'],
   'ar-SA': ['إلى الأمام مباشرة', 'إلى اليمين', 'على الرحب والسعة'],
+  'de-DE': ['Immer geradeaus', 'Nach rechts', 'Gern geschehen'],
+  'es-ES': ['Todo recto', 'A la derecha', 'De nada'],
   'fr-FR': ['Tout droit', 'À droite', 'Je vous en prie'],
 };
 

@@ -12,6 +12,7 @@ const DEFAULT_REGIONS: Record<string, string | undefined> = {
   ar: 'SA',
   en: 'US',
   pt: 'BR',
+  sv: 'SE',
   'zh-Hans': 'CN',
   'zh-Hant': 'TW',
 };

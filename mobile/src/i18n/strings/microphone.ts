@@ -5,9 +5,10 @@ export const microphone = defineStrings({
   speakNow: { en: 'Speak now', ar: 'تحدّث الآن' },
   dictate: { en: 'Dictate in {{language}}', ar: 'إملاء صوتي باللغة {{language}}' },
   listeningIn: { en: 'Listening in {{language}}…', ar: 'نستمع إليك باللغة {{language}}…' },
+  offlineTitle: { en: 'No connection', ar: 'لا يوجد اتصال' },
   offline: {
-    en: 'No connection — voice translation unavailable',
-    ar: 'لا يوجد اتصال — الترجمة الصوتية غير متاحة',
+    en: 'Connect to the internet to translate speech.',
+    ar: 'اتصل بالإنترنت لترجمة الكلام.',
   },
   consentTitle: { en: 'Before you speak', ar: 'قبل أن تتحدث' },
   consentMessage: {
@@ -19,30 +20,37 @@ export const microphone = defineStrings({
     ar: 'لا يصل إلى «مفهوم» إلا النص، ولا يحتفظ بأي تسجيل.',
   },
   consentAccept: { en: 'Continue', ar: 'متابعة' },
+  nothingHeardTitle: { en: 'Nothing heard', ar: 'لم نسمع شيئًا' },
   nothingHeard: {
-    en: 'Nothing heard. Move closer and try again.',
-    ar: 'لم نسمع شيئًا. اقترب من الجهاز وأعد المحاولة.',
+    en: 'We did not catch that. Move closer and try again.',
+    ar: 'لم يصلنا صوتك. اقترب من الجهاز وأعد المحاولة.',
   },
+  permissionDeniedTitle: { en: 'Microphone access is off', ar: 'إذن الميكروفون غير مفعّل' },
   permissionDenied: {
     en: 'Allow the microphone and speech recognition to translate your voice.',
     ar: 'اسمح باستخدام الميكروفون والتعرّف على الكلام لنترجم صوتك.',
   },
+  unavailableTitle: { en: 'No speech recognition', ar: 'التعرّف على الكلام غير متاح' },
   unavailable: {
     en: 'Speech recognition is turned off or not installed on this device.',
     ar: 'خدمة التعرّف على الكلام متوقفة أو غير مثبّتة على هذا الجهاز.',
   },
+  languageUnsupportedTitle: { en: 'Language unavailable', ar: 'اللغة غير متاحة' },
   languageUnsupported: {
     en: 'This device cannot recognise spoken {{language}}. Choose another language.',
     ar: 'لا يتعرّف هذا الجهاز على الكلام باللغة {{language}}. اختر لغة أخرى.',
   },
+  networkTitle: { en: 'Connection problem', ar: 'مشكلة في الاتصال' },
   network: {
     en: 'Could not reach the speech service. Try again.',
     ar: 'تعذّر الاتصال بخدمة التعرّف على الكلام. أعد المحاولة.',
   },
+  interruptedTitle: { en: 'Listening stopped', ar: 'توقف الاستماع' },
   interrupted: {
     en: 'A call or another app interrupted the microphone.',
     ar: 'توقف الميكروفون بسبب مكالمة أو تطبيق آخر.',
   },
+  failedTitle: { en: 'Something went wrong', ar: 'حدث خطأ' },
   failed: {
     en: 'Could not recognise your speech. Try again.',
     ar: 'تعذّر التعرّف على كلامك. أعد المحاولة.',

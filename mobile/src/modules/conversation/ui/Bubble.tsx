@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Touchable, type TouchableProps } from '../../../components/controls/Touchable';
 import { AppText } from '../../../components/text/AppText';
 import { Icon, type IconName } from '../../../components/text/Icon';
@@ -9,6 +9,10 @@ import { RADIUS, SPACING } from '../../../theme/tokens';
 import { getContentFontSize } from '../../../theme/typography';
 import type { Side } from '../logic/conversationTurn';
 import { SIDE_COLORS } from './sideProps';
+
+/** A window whose shorter edge reaches this is a tablet, which is read from across a table. */
+const MIN_TABLET_EDGE = 600;
+const TABLET_FONT_SIZES = { emphasized: 36, main: 24, secondary: 18 } as const;
 
 interface BubbleProps {
   /** The half that shows the bubble. */
@@ -32,6 +36,11 @@ export function Bubble({
   buttonProps,
 }: BubbleProps): ReactNode {
   const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const fontSizes =
+    Math.min(width, height) >= MIN_TABLET_EDGE
+      ? TABLET_FONT_SIZES
+      : ({ emphasized: getContentFontSize(mainText.text), main: 18, secondary: 14 } as const);
   const { main, onMain, onContainer } = SIDE_COLORS[side];
   const isOwn = speaker === side;
   const color = isOwn ? onMain : onContainer;
@@ -45,19 +54,19 @@ export function Bubble({
       <View style={styles.texts}>
         <AppText
           language={mainText.language}
-          size={isEmphasized ? getContentFontSize(mainText.text) : 18}
+          size={isEmphasized ? fontSizes.emphasized : fontSizes.main}
           weight={isEmphasized ? 600 : 500}
           color={color}
         >
           {mainText.text}
         </AppText>
         {secondaryText && (
-          <AppText language={secondaryText.language} size={14} color={color}>
+          <AppText language={secondaryText.language} size={fontSizes.secondary} color={color}>
             {secondaryText.text}
           </AppText>
         )}
       </View>
-      {icon && <Icon name={icon} size={18} color={color} />}
+      {icon && <Icon name={icon} size={fontSizes.main} color={color} />}
     </>
   );
   return buttonProps ? (

@@ -21,6 +21,8 @@ export function SideLanguageButton({ controller, side, language }: SideProps): R
   const styles = useStyles();
   const support = useRecognition((state) => state.support);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const endonym = findLanguage(language)?.endonym ?? language;
+  const hasSeveralWords = endonym.includes(' ');
 
   function openPicker(): void {
     recognition.stopListening();
@@ -38,12 +40,13 @@ export function SideLanguageButton({ controller, side, language }: SideProps): R
         <AppText
           language={language}
           weight={600}
-          numberOfLines={1}
+          size={hasSeveralWords ? 14 : 16}
+          numberOfLines={hasSeveralWords ? 2 : 1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.5}
           style={styles.name}
         >
-          {findLanguage(language)?.endonym}
+          {endonym}
         </AppText>
         <Icon name="chevron-down" size={18} />
       </Touchable>

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/controls/Button';
+import { Banner } from '../../../components/feedback/Banner';
 import { isTranscribing } from '../../../state/recognition/recognitionState';
 import { useRecognition } from '../../../state/recognition/useRecognition';
 import { SPACING } from '../../../theme/tokens';
 import type { ConversationTurn } from '../logic/conversationTurn';
-import { FirstUseHint } from './FirstUseHint';
+import { EmptyHalf } from './EmptyHalf';
 import { LiveTranscript } from './LiveTranscript';
 import { SIDE_COLORS, type SideProps } from './sideProps';
 import { TurnBubble } from './TurnBubble';
@@ -26,7 +27,11 @@ export function TurnList(sideProps: SideProps): ReactNode {
   const speaker = useRecognition((state) => SIDES.find((side) => isTranscribing(state, side)));
   const notice = useSideNotice(sideProps);
   const latestTurn = turns.at(-1);
-  const footer = speaker ? <LiveTranscript side={sideProps.side} speaker={speaker} /> : notice;
+  const footer = speaker ? (
+    <LiveTranscript side={sideProps.side} speaker={speaker} />
+  ) : (
+    latestTurn && notice && <Banner {...notice} />
+  );
 
   /** A turn that is taller than the list shows its beginning; the scroll view clamps the rest. */
   function scrollToTurn({ nativeEvent }: LayoutChangeEvent): void {
@@ -46,7 +51,7 @@ export function TurnList(sideProps: SideProps): ReactNode {
       alwaysBounceVertical={false}
       contentContainerStyle={styles.content}
     >
-      {!latestTurn && !footer && <FirstUseHint {...sideProps} />}
+      {!latestTurn && !speaker && <EmptyHalf {...sideProps} notice={notice} />}
       {turns.length > visibleCount && (
         <Button
           label={t('conversation.showEarlier')}

@@ -2,8 +2,9 @@ import { MAX_TEXT_LENGTH } from '@mafhoom/common/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { Banner } from '../../../components/feedback/Banner';
 import { MicButton } from '../../../components/speech/MicButton';
-import { RecognitionFailureBanner } from '../../../components/speech/RecognitionFailureBanner';
+import { useRecognitionNotice } from '../../../components/speech/useRecognitionNotice';
 import { AppText } from '../../../components/text/AppText';
 import { useFormatters } from '../../../i18n/formatters';
 import { getMicFailure } from '../../../state/recognition/recognitionState';
@@ -61,7 +62,8 @@ export function DictationStatus({ language }: { language: string }): ReactNode {
 
 export function DictationFailure({ language }: { language: string }): ReactNode {
   const failure = useRecognition((state) => getMicFailure(state, 'dictation', language));
-  return failure && <RecognitionFailureBanner {...failure} />;
+  const notice = useRecognitionNotice(failure);
+  return notice && <Banner {...notice} />;
 }
 
 const styles = StyleSheet.create({
