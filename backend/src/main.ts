@@ -1,19 +1,10 @@
 import { pino } from 'pino';
 import { createBergamotEngine } from './engine/createBergamotEngine';
-import { findInstalledModel } from './models/modelFiles';
-import { ALL_PAIRS, ARABIC_PAIRS } from './models/modelManifest';
+import { hasInstalledModel } from './models/modelFiles';
+import { ARABIC_PAIRS } from './models/modelManifest';
 import { formatError, runCommand } from './runCommand';
 import { readSettings } from './settings';
 import { startServer } from './startServer';
-
-async function assertAnyModelInstalled(modelsDirectory: string): Promise<void> {
-  const models = await Promise.all(
-    ALL_PAIRS.map((pair) => findInstalledModel(modelsDirectory, pair)),
-  );
-  if (!models.some(Boolean)) {
-    throw new Error(`${modelsDirectory} holds no model. Run: npm run models:download -- ar`);
-  }
-}
 
 /** The listeners stay registered, because npm repeats the signal that a terminal sends. */
 function waitForTerminationSignal(): Promise<NodeJS.Signals> {
@@ -25,7 +16,9 @@ function waitForTerminationSignal(): Promise<NodeJS.Signals> {
 
 runCommand(async () => {
   const settings = readSettings(process.env);
-  await assertAnyModelInstalled(settings.modelsDirectory);
+  if (!(await hasInstalledModel(settings.modelsDirectory))) {
+    throw new Error(`No model in ${settings.modelsDirectory}. Run: npm run models:download -- ar`);
+  }
 
   const logger = pino();
   const engine = await createBergamotEngine(settings);

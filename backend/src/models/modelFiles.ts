@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { LanguagePair } from '../engine/TranslationEngine';
+import { ALL_PAIRS } from './modelManifest';
 
 export interface InstalledModel {
   /** `<source>-<target>` */
@@ -37,4 +38,11 @@ export async function findInstalledModel(
 
   const { size } = await stat(paths.model);
   return { name, pair, weightsPath: paths.model, weightsByteCount: size, vocabularyPaths };
+}
+
+export async function hasInstalledModel(modelsDirectory: string): Promise<boolean> {
+  const models = await Promise.all(
+    ALL_PAIRS.map((pair) => findInstalledModel(modelsDirectory, pair)),
+  );
+  return models.some(Boolean);
 }
