@@ -8,6 +8,7 @@ export const BUTTON_VARIANTS = {
   active: { background: 'accentContainer', foreground: 'accent' },
   destructive: { background: 'errorContainer', foreground: 'error' },
   plain: { background: 'transparent', foreground: 'primary' },
+  subtle: { background: 'transparent', foreground: 'textSecondary' },
 } as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
 export type ButtonVariant = keyof typeof BUTTON_VARIANTS;

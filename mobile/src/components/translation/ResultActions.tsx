@@ -6,12 +6,14 @@ import { CopyButton } from './CopyButton';
 import { LargeTextButton } from './LargeTextButton';
 import { ShareButton } from './ShareButton';
 import { SpeakButton } from './SpeakButton';
-import { TranslationStarButton } from './StarButton';
+import { StarButton, TranslationStarButton } from './StarButton';
 
 interface ResultActionsProps extends PropsWithChildren {
   translation: Translation;
   /** False for text that was returned unchanged, which the history does not keep. */
   canStar?: boolean;
+  /** Stars this history entry instead of the newest one with the same text. */
+  entryId?: string;
   onBeforeStar?: () => void;
 }
 
@@ -19,10 +21,17 @@ interface ResultActionsProps extends PropsWithChildren {
 export function ResultActions({
   translation,
   canStar = true,
+  entryId,
   onBeforeStar,
   children,
 }: ResultActionsProps): ReactNode {
   const { resultText: text, targetLang: language } = translation;
+  const starButton =
+    entryId === undefined ? (
+      <TranslationStarButton translation={translation} onBeforeStar={onBeforeStar} />
+    ) : (
+      <StarButton kind="translation" refId={entryId} outlineColor="primary" />
+    );
   return (
     <View style={styles.actions}>
       <SpeakButton text={text} language={language} />
@@ -31,7 +40,7 @@ export function ResultActions({
         <LargeTextButton text={text} language={language} />
         <CopyButton text={text} />
         <ShareButton text={text} />
-        {canStar && <TranslationStarButton translation={translation} onBeforeStar={onBeforeStar} />}
+        {canStar && starButton}
       </View>
     </View>
   );

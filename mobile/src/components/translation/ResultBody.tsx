@@ -21,6 +21,8 @@ interface ResultBodyProps {
   isPending?: boolean;
   /** Whether `translation` belongs to an earlier input, which dims it. */
   isStale?: boolean;
+  /** The history entry that `translation` is, if known. */
+  entryId?: string;
   onBeforeStar?: () => void;
 }
 
@@ -29,7 +31,7 @@ export function ResultBody({
   isUnchanged,
   isPending = false,
   isStale = false,
-  onBeforeStar,
+  ...starProps
 }: ResultBodyProps): ReactNode {
   const { t } = useTranslation();
   // Holding the translation, not a flag, closes the back-translation when the result changes.
@@ -42,7 +44,7 @@ export function ResultBody({
 
   const actions = (
     <View aria-hidden={isPending} style={isPending && styles.inactive}>
-      <ResultActions translation={translation} canStar={!isUnchanged} onBeforeStar={onBeforeStar}>
+      <ResultActions translation={translation} canStar={!isUnchanged} {...starProps}>
         {!isUnchanged && (
           <IconButton
             label={t('translate.backTranslate')}
