@@ -52,6 +52,10 @@ test('a word without the definite article of the query ranks as an exact match',
   expect(findTexts(['أمطار', 'مطار'], 'المطار')).toEqual(['مطار', 'أمطار']);
 });
 
+test('a word with the definite article ranks above one that only contains the query', () => {
+  expect(findTexts(['فكرة', 'أين الكرة؟'], 'كرة')).toEqual(['أين الكرة؟', 'فكرة']);
+});
+
 test('keeps the order of items of equal rank', () => {
   expect(findTexts(['cart', 'card', 'care'], 'car')).toEqual(['cart', 'card', 'care']);
 });

@@ -106,7 +106,10 @@ export const libraryStates: ScreenState[] = [
     path: '/more/favourites',
     storedData: FAVOURITES_OF_EACH_KIND,
     async prepare(page, t) {
-      await page.getByLabel(t('result.unstar')).first().tap();
+      await page
+        .getByRole('button', { name: t('result.unstar') })
+        .first()
+        .tap();
       await page.getByRole('button', { name: t('common.undo') }).waitFor();
     },
   },

@@ -6,6 +6,7 @@ const PUNCTUATION_AND_SPACES = /[\p{P} ]{2,}|\p{P}/gu;
 const SEPARATORS_INSIDE_WORDS = /\b[-.,]\b/g;
 /** Dropped from a query term so that المطار also finds مطار. */
 const DEFINITE_ARTICLE = /^ال(?=...)/;
+const INITIAL_ARABIC_LETTER = /^[\u0621-\u064A]/;
 const FIELD_DELIMITER = '\n';
 
 export interface Search<T> {
@@ -51,10 +52,15 @@ function parseQuery(query: string): ParsedQuery | null {
   const phrase = removePunctuation(normalizeForSearch(query));
   if (phrase === '') return null;
   const terms = phrase.split(' ').map((term) => term.replace(DEFINITE_ARTICLE, ''));
-  const spellings = [...new Set([phrase, terms.join(' ')])];
+  const barePhrase = terms.join(' ');
+  const definitePhrase = barePhrase.replace(INITIAL_ARABIC_LETTER, 'ال$&');
+  const spellings = [...new Set([phrase, barePhrase, definitePhrase])];
   return {
     terms,
-    exactPatterns: spellings.map((spelling) => FIELD_DELIMITER + spelling + FIELD_DELIMITER),
+    // Adding the article can spell another word: أن is not an exact match of الآن.
+    exactPatterns: [phrase, barePhrase].map(
+      (spelling) => FIELD_DELIMITER + spelling + FIELD_DELIMITER,
+    ),
     prefixPatterns: spellings.flatMap((spelling) => [FIELD_DELIMITER + spelling, ` ${spelling}`]),
   };
 }

@@ -116,8 +116,8 @@ function ExampleCard({ entry }: EntryProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
-  wordCard: { paddingHorizontal: SPACING.xl },
-  word: { flexShrink: 1, alignItems: 'flex-start' },
+  wordCard: { justifyContent: 'flex-end', paddingHorizontal: SPACING.xl },
+  word: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -40,7 +40,7 @@ export const PhraseCard = memo(function PhraseCard({
   return (
     <Card style={[styles.card, isHighlighted && styles.highlighted]}>
       <View style={styles.sourceRow}>
-        <SpeakButton {...source} label={getSpeakLabel(sourceLanguage)} variant="plain" />
+        <SpeakButton {...source} label={getSpeakLabel(sourceLanguage)} variant="subtle" />
         <AppText color="textSecondary" style={styles.sourceText}>
           {source.text}
         </AppText>

@@ -1,4 +1,5 @@
-import { memo, type ReactNode } from 'react';
+import { truncateText } from '@mafhoom/common/text/truncateText';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/formatters';
@@ -8,9 +9,12 @@ import { getContentFontSize } from '../../theme/typography';
 import { Button } from '../controls/Button';
 import { Card } from '../layout/Card';
 import { AppText } from '../text/AppText';
-import { ResultActions } from '../translation/ResultActions';
+import { ResultBody } from '../translation/ResultBody';
 import { useReopenEntry } from '../translation/useReopenEntry';
 import { DetailPane } from './DetailPane';
+
+/** A longer source text is collapsed, so that the result is visible without scrolling. */
+const MAX_COLLAPSED_LENGTH = 400;
 
 interface TranslationDetailProps {
   entry: HistoryEntry;
@@ -23,10 +27,8 @@ export const TranslationDetail = memo(function TranslationDetail({
   onDelete,
 }: TranslationDetailProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDay, formatLanguage, formatTime } = useFormatters();
+  const { formatLanguage } = useFormatters();
   const reopenEntry = useReopenEntry();
-  const { sourceText, resultText, targetLang, createdAt } = entry;
-  const sourceLanguage = getSourceLanguage(entry);
 
   const actions = (
     <>
@@ -48,37 +50,48 @@ export const TranslationDetail = memo(function TranslationDetail({
 
   return (
     <DetailPane key={entry.id} actions={actions}>
-      <Card style={styles.card}>
-        <View style={styles.captions}>
-          <AppText size={14} weight={600} color="textSecondary">
-            {formatLanguage(sourceLanguage)}
-          </AppText>
-          <AppText size={14} color="textSecondary">
-            {`${formatDay(createdAt)} · ${formatTime(createdAt)}`}
-          </AppText>
-        </View>
-        <AppText language={sourceLanguage} size={getContentFontSize(sourceText)} selectable>
-          {sourceText}
-        </AppText>
-      </Card>
+      <SourceCard entry={entry} />
       <Card variant="tinted" style={styles.card}>
         <AppText size={14} weight={600} color="primary">
-          {formatLanguage(targetLang)}
+          {formatLanguage(entry.targetLang)}
         </AppText>
-        <AppText
-          language={targetLang}
-          size={getContentFontSize(resultText)}
-          weight={500}
-          color="onPrimaryContainer"
-          selectable
-        >
-          {resultText}
-        </AppText>
-        <ResultActions translation={entry} canStar={false} />
+        <ResultBody translation={entry} entryId={entry.id} isUnchanged={false} />
       </Card>
     </DetailPane>
   );
 });
+
+function SourceCard({ entry }: { entry: HistoryEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay, formatLanguage, formatTime } = useFormatters();
+  const { sourceText, createdAt } = entry;
+  const language = getSourceLanguage(entry);
+  const [isCollapsed, setIsCollapsed] = useState(sourceText.length > MAX_COLLAPSED_LENGTH);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.captions}>
+        <AppText size={14} weight={600} color="textSecondary">
+          {formatLanguage(language)}
+        </AppText>
+        <AppText size={14} color="textSecondary">
+          {`${formatDay(createdAt)} · ${formatTime(createdAt)}`}
+        </AppText>
+      </View>
+      <AppText language={language} size={getContentFontSize(sourceText)} selectable>
+        {isCollapsed ? `${truncateText(sourceText, MAX_COLLAPSED_LENGTH)}…` : sourceText}
+      </AppText>
+      {isCollapsed && (
+        <Button
+          label={t('lists.showFullText')}
+          icon="chevron-down"
+          variant="plain"
+          isCompact
+          onPress={() => setIsCollapsed(false)}
+        />
+      )}
+    </Card>
+  );
+}
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },

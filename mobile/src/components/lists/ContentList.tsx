@@ -20,7 +20,7 @@ export interface ListLayoutProps {
 type ContentListProps<Item> = ListLayoutProps &
   Pick<FlashListProps<Item>, 'renderItem' | 'keyExtractor' | 'getItemType'> & {
     data: readonly Item[];
-    /** The row to start at. -1 and 0 both mean the start of the list. */
+    /** The row to start at. A negative index means the first row. */
     initialIndex?: number;
   };
 

@@ -1,5 +1,5 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -13,11 +13,11 @@ interface GroupedListProps<Item> extends ListLayoutProps {
   renderItem: (item: Item, isSelected: boolean) => ReactNode;
   /** Called only for the visible headings. Defaults to the key itself. */
   formatHeading?: (headingKey: string) => string;
-  /** The item whose detail is open in the other column. */
+  /** The item whose detail is open in the other column. The list mounts with it in view. */
   selectedId?: string;
-  /** The item to start at. */
-  initialId?: string;
 }
+
+const ROW_COUNT_ABOVE_SELECTION = 2;
 
 const getRowKey = ({ key }: ListRow<unknown>): string => key;
 const getRowKind = ({ kind }: ListRow<unknown>): string => kind;
@@ -28,11 +28,16 @@ export function GroupedList<Item extends { id: string }>({
   renderItem,
   formatHeading = String,
   selectedId,
-  initialId,
+  filterKey,
   ...layoutProps
 }: GroupedListProps<Item>): ReactNode {
   const styles = useStyles();
   const rows = useMemo(() => flattenSections(sections), [sections]);
+  const [start, setStart] = useState(() => ({
+    filterKey,
+    index: rows.findIndex(({ key }) => key === selectedId) - ROW_COUNT_ABOVE_SELECTION,
+  }));
+  if (start.index > 0 && start.filterKey !== filterKey) setStart({ filterKey, index: 0 });
 
   const renderRow = useCallback<ListRenderItem<ListRow<Item>>>(
     ({ item: row }) => {
@@ -60,7 +65,8 @@ export function GroupedList<Item extends { id: string }>({
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={getRowKind}
-      initialIndex={initialId === undefined ? 0 : rows.findIndex(({ key }) => key === initialId)}
+      filterKey={filterKey}
+      initialIndex={start.index}
       {...layoutProps}
     />
   );

@@ -3,7 +3,7 @@ import { defineStrings } from '../defineStrings';
 export const favourites = defineStrings({
   kindFilter: { en: 'Type of favourite', ar: 'نوع المفضلة' },
   allFilter: { en: 'All', ar: 'الكل' },
-  translationFilter: { en: 'Translations', ar: 'الترجمات' },
+  translationFilter: { en: 'Texts', ar: 'الترجمات' },
   phraseFilter: { en: 'Phrases', ar: 'العبارات' },
   wordFilter: { en: 'Words', ar: 'الكلمات' },
   allEmptyTitle: { en: 'No favourites yet', ar: 'مفضلتك فارغة' },

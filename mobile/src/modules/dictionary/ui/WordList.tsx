@@ -1,6 +1,6 @@
 import { dictionarySearch } from '@mafhoom/common/content/dictionarySearch';
 import type { DictionaryEntry } from '@mafhoom/common/content/types';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField } from '../../../components/controls/SearchField';
 import { NoSearchResults } from '../../../components/feedback/NoSearchResults';
@@ -24,7 +24,6 @@ function getInitialLetter({ word }: DictionaryEntry): string {
 
 export function WordList({ query, onChangeQuery, selectedId, onSelect }: WordListProps): ReactNode {
   const { t } = useTranslation();
-  const [initialId, setInitialId] = useState(selectedId);
   const entries = loadDictionary();
   const { matches, matchedQuery, isSearching } = useSearchResults(dictionarySearch, entries, query);
   const sections = useMemo(
@@ -38,27 +37,21 @@ export function WordList({ query, onChangeQuery, selectedId, onSelect }: WordLis
     [onSelect],
   );
 
-  function changeQuery(newQuery: string): void {
-    setInitialId(undefined);
-    onChangeQuery(newQuery);
-  }
-
   return (
     <GroupedList
       sections={sections}
       renderItem={renderEntry}
       selectedId={selectedId}
-      initialId={initialId}
       filterKey={matchedQuery}
       toolbar={
         <SearchField
           label={t('lists.searchBothLanguages')}
           query={query}
-          onChangeQuery={changeQuery}
+          onChangeQuery={onChangeQuery}
         />
       }
       header={isSearching && <ResultCountHeading resultCount={matches.length} />}
-      emptyState={<NoSearchResults onClearQuery={() => changeQuery('')} />}
+      emptyState={<NoSearchResults onClearQuery={() => onChangeQuery('')} />}
     />
   );
 }

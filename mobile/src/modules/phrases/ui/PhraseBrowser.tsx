@@ -1,7 +1,7 @@
 import { CATEGORIES, findCategory, PHRASES, phraseSearch } from '@mafhoom/common/content/phrases';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../../components/controls/SearchField';
 import { Badge } from '../../../components/details/Badge';
 import { NoSearchResults } from '../../../components/feedback/NoSearchResults';
@@ -22,8 +22,6 @@ interface PhraseBrowserProps {
   /** Without a known category, one column shows the grid and two show the first category. */
   categoryId: string | undefined;
   highlightedId?: string;
-  query: string;
-  onChangeQuery: (query: string) => void;
   onSelectCategory: (categoryId: string) => void;
   onBack: (() => void) | undefined;
 }
@@ -32,14 +30,13 @@ interface PhraseBrowserProps {
 export function PhraseBrowser({
   categoryId,
   highlightedId,
-  query,
-  onChangeQuery,
   onSelectCategory,
   onBack,
 }: PhraseBrowserProps): ReactNode {
   const { t } = useTranslation();
   const { formatName } = useFormatters();
   const isTwoColumn = useIsTwoColumn();
+  const [query, setQuery] = useState('');
   const { matches, matchedQuery, isSearching } = useSearchResults(phraseSearch, PHRASES, query);
   const [resultFilterId, setResultFilterId] = useState(ALL_RESULTS_ID);
   const resultCategory = isTwoColumn ? findCategory(resultFilterId) : undefined;
@@ -52,7 +49,7 @@ export function PhraseBrowser({
 
   function changeQuery(newQuery: string): void {
     setResultFilterId(ALL_RESULTS_ID);
-    onChangeQuery(newQuery);
+    setQuery(newQuery);
   }
 
   const searchField = (
@@ -63,7 +60,11 @@ export function PhraseBrowser({
       phrases={results}
       filterKey={`${resultFilterId}/${matchedQuery}`}
       toolbar={!isTwoColumn && searchField}
-      header={<ResultCountHeading resultCount={results.length} />}
+      header={
+        <View style={isTwoColumn && styles.detailHeader}>
+          <ResultCountHeading resultCount={results.length} />
+        </View>
+      }
       // The grid is part of this list so that the search field stays mounted as typing starts.
       emptyState={
         isSearching ? (
@@ -104,5 +105,6 @@ export function PhraseBrowser({
 }
 
 const styles = StyleSheet.create({
+  detailHeader: { paddingTop: SPACING.xxl, paddingBottom: SPACING.sm },
   badge: { marginEnd: SPACING.sm },
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useListSelection } from '../../../components/lists/useListSelection';
 import { PhraseBrowser } from './PhraseBrowser';
 
@@ -9,14 +9,7 @@ function openCategory(categoryId: string): void {
 
 export function PhrasesScreen(): ReactNode {
   const { selectedId, selectItem, closeDetail } = useListSelection(openCategory);
-  const [query, setQuery] = useState('');
   return (
-    <PhraseBrowser
-      categoryId={selectedId}
-      query={query}
-      onChangeQuery={setQuery}
-      onSelectCategory={selectItem}
-      onBack={closeDetail}
-    />
+    <PhraseBrowser categoryId={selectedId} onSelectCategory={selectItem} onBack={closeDetail} />
   );
 }
