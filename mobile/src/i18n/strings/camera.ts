@@ -46,8 +46,10 @@ export const camera = defineStrings({
   retake: { en: 'Retake', ar: 'إعادة التصوير' },
   addPage: { en: 'Add page', ar: 'إضافة صفحة' },
   remove: { en: 'Remove page', ar: 'حذف الصفحة' },
+  removeConfirmation: { en: 'Remove', ar: 'حذف' },
   removeTitle: { en: 'Remove page {{number}}?', ar: 'هل تريد حذف الصفحة {{number}}؟' },
   removeMessage: { en: 'Its photo and text will be deleted.', ar: 'ستُحذف صورتها ونصّها.' },
+  retakeConfirmation: { en: 'Open the camera', ar: 'فتح الكاميرا' },
   retakeTitle: { en: 'Retake this page?', ar: 'هل تريد إعادة تصوير الصفحة؟' },
   retakeMessage: {
     en: 'The new photo will replace the text that you edited.',

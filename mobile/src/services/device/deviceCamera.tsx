@@ -7,13 +7,17 @@ function Preview({ ref, isTorchOn, onReady, onError }: CameraPreviewProps): Reac
   const viewRef = useRef<CameraView>(null);
   const rejectCaptureRef = useRef<(error: Error) => void>(null);
 
-  useImperativeHandle(ref, () => ({
-    capturePhoto: () =>
-      new Promise((resolve, reject) => {
-        rejectCaptureRef.current = reject;
-        viewRef.current?.takePictureAsync().then(({ uri }) => resolve({ uri }), reject);
-      }),
-  }));
+  useImperativeHandle(
+    ref,
+    () => ({
+      capturePhoto: () =>
+        new Promise((resolve, reject) => {
+          rejectCaptureRef.current = reject;
+          viewRef.current?.takePictureAsync().then(({ uri }) => resolve({ uri }), reject);
+        }),
+    }),
+    [],
+  );
 
   // Android cancels the capture of a destroyed view without settling its promise.
   useEffect(

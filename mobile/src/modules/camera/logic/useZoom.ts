@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Outline } from '../../../services/TextRecognitionService';
 import type { Point } from './pageGeometry';
 import {
+  centerOnPoint,
   clampTransform,
   convertToContentPoint,
   revealRectangle,
@@ -22,7 +23,8 @@ export interface Zoom {
   /** For the content, which the viewport centres. */
   contentStyle: AnimatedStyle<ViewStyle>;
   isZoomed: boolean;
-  toggleZoom(): void;
+  /** Zooms in on `outline`, or out to the whole content. */
+  toggleZoom(outline: Outline): void;
   revealOutline(outline: Outline): void;
 }
 
@@ -65,8 +67,8 @@ export function useZoom(layout: ZoomLayout, onTap: (point: Point, scale: number)
     gesture: Gesture.Race(Gesture.Simultaneous(pinch, pan), tap),
     contentStyle,
     isZoomed,
-    toggleZoom() {
-      transform.set({ scale: isZoomed ? 1 : BUTTON_ZOOM, x: 0, y: 0 });
+    toggleZoom({ centerX: x, centerY: y }) {
+      transform.set(centerOnPoint({ x, y }, isZoomed ? 1 : BUTTON_ZOOM, layout.content));
       setIsZoomed(!isZoomed);
     },
     revealOutline(outline) {

@@ -60,20 +60,25 @@ export function zoomAroundPoint(
   return clampTransform({ scale, x, y }, layout);
 }
 
-/** Centres `point` on each axis where the rectangle of `size` around it is outside the viewport. */
+/** Returns the unclamped transform that puts `contentPoint` at the centre of the viewport. */
+export function centerOnPoint(contentPoint: Point, scale: number, content: Size): ZoomTransform {
+  return {
+    scale,
+    x: (content.width / 2 - contentPoint.x) * scale,
+    y: (content.height / 2 - contentPoint.y) * scale,
+  };
+}
+
+/** Centres the rectangle of `size` around `contentPoint` on each axis where it is out of view. */
 export function revealRectangle(
-  point: Point,
+  contentPoint: Point,
   size: Size,
   { scale, x, y }: ZoomTransform,
-  layout: ZoomLayout,
+  { viewport, content }: ZoomLayout,
 ): ZoomTransform {
-  const centeredX = (layout.content.width / 2 - point.x) * scale;
-  const centeredY = (layout.content.height / 2 - point.y) * scale;
+  const centered = centerOnPoint(contentPoint, scale, content);
   // A line may be wider than the viewport, so any part of its width counts as visible.
-  const isVisibleOnX = Math.abs(x - centeredX) < (layout.viewport.width + size.width * scale) / 2;
-  const isVisibleOnY = Math.abs(y - centeredY) < (layout.viewport.height - size.height * scale) / 2;
-  return clampTransform(
-    { scale, x: isVisibleOnX ? x : centeredX, y: isVisibleOnY ? y : centeredY },
-    layout,
-  );
+  const isVisibleOnX = Math.abs(x - centered.x) < (viewport.width + size.width * scale) / 2;
+  const isVisibleOnY = Math.abs(y - centered.y) < (viewport.height - size.height * scale) / 2;
+  return { scale, x: isVisibleOnX ? x : centered.x, y: isVisibleOnY ? y : centered.y };
 }

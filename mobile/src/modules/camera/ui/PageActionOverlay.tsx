@@ -42,7 +42,7 @@ export function PageActionOverlay({ action, page, onClose }: PageActionOverlayPr
           icon={action === 'remove' ? 'trash-outline' : 'camera-outline'}
           title={t(`camera.${action}Title`, { number })}
           message={t(`camera.${action}Message`)}
-          confirmAction={{ label: t(`camera.${action}`), onPress: confirmAction }}
+          confirmAction={{ label: t(`camera.${action}Confirmation`), onPress: confirmAction }}
           isDestructive
           onClose={onClose}
         />

@@ -75,7 +75,7 @@ export function PageViewer({ page, selectedBlock, onSelect }: PageSelectionProps
           label={zoom.isZoomed ? t('camera.zoomOut') : t('camera.zoomIn')}
           icon={zoom.isZoomed ? 'contract-outline' : 'search-outline'}
           variant="neutral"
-          onPress={zoom.toggleZoom}
+          onPress={() => zoom.toggleZoom(selectedOutline ?? blocks[0].outlines[0])}
           style={styles.zoomButton}
         />
       )}
