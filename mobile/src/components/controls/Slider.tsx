@@ -1,12 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useInterfaceDirection } from '../../i18n/InterfaceLanguageProvider';
 import { createThemedStyles } from '../../theme/ThemeContext';
@@ -28,6 +23,11 @@ interface SliderProps {
   step: number;
   onChange: (value: number) => void;
   style?: StyleProp<ViewStyle>;
+}
+
+function clamp(value: number, minValue: number, maxValue: number): number {
+  'worklet';
+  return Math.min(Math.max(value, minValue), maxValue);
 }
 
 /** `minValue` is on the start side of the interface direction. */

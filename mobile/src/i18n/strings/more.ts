@@ -3,7 +3,7 @@ import { defineStrings } from '../defineStrings';
 export const more = defineStrings({
   dictionaryDetail: {
     en: 'Everyday English words, with meanings and examples',
-    ar: 'كلمات إنجليزية شائعة، مع معانيها وأمثلة عليها',
+    ar: 'كلمات إنجليزية تحتاجها كل يوم، مع معانيها ونطقها وأمثلة عليها',
   },
   alwaysAvailable: { en: 'No internet needed', ar: 'لا يحتاج إلى إنترنت' },
   historyDetail: { en: 'Everything you translated', ar: 'كل ما ترجمته من قبل' },
@@ -14,7 +14,7 @@ export const more = defineStrings({
     ar: 'اللغة والمظهر والنطق والخصوصية',
   },
   storageNote: {
-    en: 'No account and no ads. What you save stays with you.',
-    ar: 'بلا حساب ولا إعلانات. ما تحفظه يبقى معك وحدك.',
+    en: 'No account and no ads.\nWhat you save stays with you.',
+    ar: 'بلا حساب ولا إعلانات.\nما تحفظه يبقى معك وحدك.',
   },
 });

@@ -63,7 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.onPrimary,
   },
   badgeLabel: { flexShrink: 1 },
 }));

@@ -47,7 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
   latinTile: {
     top: 0,
     start: 0,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.onPrimary,
     transform: [{ rotate: '-8deg' }],
   },
   arabicTile: {

@@ -7,7 +7,7 @@ import { RowGroup } from '../../../components/layout/RowGroup';
 import { Screen } from '../../../components/layout/Screen';
 import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
-import { useFavourites, useHistory } from '../../../state/storeHooks';
+import { useFavourites, useHistory, useStores } from '../../../state/storeHooks';
 import { SPACING } from '../../../theme/tokens';
 import { useIsTwoColumn } from '../../../theme/useIsTwoColumn';
 import { CollectionCard } from './CollectionCard';
@@ -21,7 +21,11 @@ export function MoreScreen(): ReactNode {
   const isTwoColumn = useIsTwoColumn();
   const hasLargeFont = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
   const entryCount = useHistory(({ entries }) => entries.length);
-  const favouriteCount = useFavourites(({ favourites }) => favourites.length);
+  const { findEntry } = useStores().history.getState();
+  const favouriteCount = useFavourites(
+    ({ favourites }) =>
+      favourites.filter(({ kind, refId }) => kind !== 'translation' || findEntry(refId)).length,
+  );
   return (
     <Screen title={t('titles.more')}>
       <ScrollView contentContainerStyle={[styles.content, isTwoColumn && styles.wideContent]}>
