@@ -10,10 +10,8 @@ import {
 import { useSetting } from '../../../state/storeHooks';
 import { useTheme } from '../../../theme/ThemeContext';
 import { SideControls } from './SideControls';
-import { SIDE_COLORS, type SideProps } from './sideProps';
+import { MAX_HALF_WIDTH, SIDE_COLORS, type SideProps } from './sideProps';
 import { TurnList } from './TurnList';
-
-const MAX_HALF_WIDTH = 840;
 
 interface ConversationHalfProps extends Omit<SideProps, 'language'> {
   /** Applies outside the rotation and the half's own layout direction. */

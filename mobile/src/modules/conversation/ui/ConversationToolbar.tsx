@@ -11,6 +11,7 @@ import { createThemedStyles } from '../../../theme/ThemeContext';
 import { SPACING } from '../../../theme/tokens';
 import type { ConversationController } from '../logic/ConversationController';
 import { getTurnTranslation } from '../logic/conversationTurn';
+import { MAX_HALF_WIDTH } from './sideProps';
 
 interface ControllerProps {
   controller: ConversationController;
@@ -27,11 +28,13 @@ export function ConversationToolbar({
   const styles = useStyles();
   return (
     <View style={[styles.toolbar, isVertical ? styles.vertical : styles.horizontal]}>
-      <View style={!isVertical && styles.start}>
-        <AutoSpeakSwitch controller={controller} isVertical={isVertical} />
+      <View style={isVertical ? styles.column : styles.row}>
+        <View style={!isVertical && styles.start}>
+          <AutoSpeakSwitch controller={controller} isVertical={isVertical} />
+        </View>
+        <LatestTurnButton controller={controller} />
+        <ClearButton controller={controller} />
       </View>
-      <LatestTurnButton controller={controller} />
-      <ClearButton controller={controller} />
     </View>
   );
 }
@@ -106,13 +109,16 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.navigationBarBackground,
   },
-  horizontal: {
+  horizontal: { borderTopWidth: 1, borderBottomWidth: 1 },
+  vertical: { borderStartWidth: 1, borderEndWidth: 1 },
+  row: {
     flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: MAX_HALF_WIDTH,
     paddingStart: SPACING.md,
     paddingEnd: SPACING.xs,
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
   },
-  vertical: { gap: SPACING.sm, padding: SPACING.xs, borderStartWidth: 1, borderEndWidth: 1 },
+  column: { gap: SPACING.sm, padding: SPACING.xs },
   start: { flex: 1, alignItems: 'flex-start' },
 }));

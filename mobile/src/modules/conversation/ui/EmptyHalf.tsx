@@ -27,14 +27,15 @@ export function EmptyHalf({
   useAnnouncement(notice?.message ?? null);
   return (
     <View role={notice ? 'alert' : undefined} style={styles.container}>
-      <Icon name={icon} size={36} color={notice ? 'warning' : main} />
+      {/* A half of a small phone has no room for both an icon and a button. */}
+      {!action && <Icon name={icon} size={36} color={notice ? 'warning' : main} />}
       <AppText role="heading" size={20} weight={600} color={onContainer} isCentered>
         {title}
       </AppText>
       <AppText size={14} color={onContainer} isCentered>
         {message}
       </AppText>
-      {action && <Button {...action} isCompact style={styles.action} />}
+      {action && <Button {...action} icon="settings-outline" style={styles.action} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { MicButton } from '../../../components/speech/MicButton';
 import { AppText } from '../../../components/text/AppText';
@@ -11,12 +11,17 @@ import { SPACING } from '../../../theme/tokens';
 import { SideLanguageButton } from './SideLanguageButton';
 import { SIDE_COLORS, type SideProps } from './sideProps';
 
-const MIC_SIZE = 72;
+const MAX_MIC_SIZE = 72;
+const MIC_WIDTH_FRACTION = 0.19;
 
 export function SideControls(sideProps: SideProps): ReactNode {
   const { controller, side, language } = sideProps;
   const { t } = useTranslation();
   const { formatLanguage } = useFormatters();
+  const micSize = Math.min(
+    MAX_MIC_SIZE,
+    Math.round(useWindowDimensions().width * MIC_WIDTH_FRACTION),
+  );
   const isSupported = useRecognition(({ support }) => !findSupportFailure(support, language));
   return (
     <View style={styles.row}>
@@ -28,7 +33,7 @@ export function SideControls(sideProps: SideProps): ReactNode {
         label={t('conversation.speak', { language: formatLanguage(language) })}
         language={language}
         variant={side === 'A' ? 'filled' : 'accent'}
-        size={MIC_SIZE}
+        size={micSize}
         disabledReason={isSupported ? undefined : t('conversation.noRecognition')}
         isRotated={side === 'B'}
         onStart={() => controller.startTurn(side)}

@@ -13,6 +13,8 @@ import { createThemedStyles } from '../../../theme/ThemeContext';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import type { SideProps } from './sideProps';
 
+const MAX_SHORT_NAME_LENGTH = 7;
+
 /** Shows the language's own name, which its speaker can read in any interface language. */
 export function SideLanguageButton({ controller, side, language }: SideProps): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +24,6 @@ export function SideLanguageButton({ controller, side, language }: SideProps): R
   const support = useRecognition((state) => state.support);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const endonym = findLanguage(language)?.endonym ?? language;
-  const hasSeveralWords = endonym.includes(' ');
 
   function openPicker(): void {
     recognition.stopListening();
@@ -40,8 +41,8 @@ export function SideLanguageButton({ controller, side, language }: SideProps): R
         <AppText
           language={language}
           weight={600}
-          size={hasSeveralWords ? 14 : 16}
-          numberOfLines={hasSeveralWords ? 2 : 1}
+          size={endonym.length > MAX_SHORT_NAME_LENGTH ? 14 : 16}
+          numberOfLines={endonym.includes(' ') ? 2 : 1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.5}
           style={styles.name}
@@ -72,7 +73,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.xs,
     maxWidth: '100%',
     minHeight: TOUCH_TARGET_SIZE,
-    paddingHorizontal: SPACING.md,
+    paddingStart: SPACING.md,
+    paddingEnd: SPACING.sm,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.navigationBarBackground,
   },

@@ -9,6 +9,8 @@ export interface SideProps {
   language: string;
 }
 
+export const MAX_HALF_WIDTH = 840;
+
 export const SIDE_COLORS = {
   A: {
     main: 'primary',
