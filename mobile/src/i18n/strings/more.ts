@@ -5,8 +5,8 @@ export const more = defineStrings({
     en: 'Everyday English words, with meanings and examples',
     ar: 'كلمات إنجليزية تحتاجها كل يوم، مع معانيها ونطقها وأمثلة عليها',
   },
-  alwaysAvailable: { en: 'No internet needed', ar: 'لا يحتاج إلى إنترنت' },
-  historyDetail: { en: 'Everything you translated', ar: 'كل ما ترجمته من قبل' },
+  worksOffline: { en: 'Works offline', ar: 'يعمل دون اتصال' },
+  historyDetail: { en: 'Everything you translated', ar: 'ترجماتك السابقة' },
   favouritesDetail: { en: 'Everything you starred', ar: 'كل ما ميّزته بنجمة' },
   itemTotal: { en: 'Items: {{total}}', ar: 'عدد العناصر: {{total}}' },
   settingsDetail: {

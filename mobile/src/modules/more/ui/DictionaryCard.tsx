@@ -1,15 +1,22 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Card } from '../../../components/layout/Card';
+import { Badge } from '../../../components/details/Badge';
 import { AppText } from '../../../components/text/AppText';
-import { Icon } from '../../../components/text/Icon';
-import { createThemedStyles } from '../../../theme/ThemeContext';
-import { RADIUS, SPACING } from '../../../theme/tokens';
+import { SPACING } from '../../../theme/tokens';
 import { useIsTwoColumn } from '../../../theme/useIsTwoColumn';
 import { LetterTiles } from './LetterTiles';
+
+const MAX_TILE_SIZE = 128;
 
 interface DictionaryCardProps {
   /** Puts the illustration above the text instead of beside it. */
@@ -19,8 +26,8 @@ interface DictionaryCardProps {
 
 export function DictionaryCard({ isStacked, style }: DictionaryCardProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isTwoColumn = useIsTwoColumn();
+  const { height } = useWindowDimensions();
   return (
     <Touchable
       label={t('titles.dictionary')}
@@ -36,34 +43,18 @@ export function DictionaryCard({ isStacked, style }: DictionaryCardProps): React
           <AppText size={14} color="onPrimaryContainer">
             {t('more.dictionaryDetail')}
           </AppText>
-          <View style={styles.badge}>
-            <Icon name="cloud-offline-outline" size={16} color="primary" />
-            <AppText size={12} weight={600} color="primary" style={styles.badgeLabel}>
-              {t('more.alwaysAvailable')}
-            </AppText>
-          </View>
+          <Badge icon="cloud-offline-outline" label={t('more.worksOffline')} style={styles.badge} />
         </View>
-        <LetterTiles tileSize={isTwoColumn ? 96 : 56} />
+        <LetterTiles tileSize={isTwoColumn ? Math.min(height / 6, MAX_TILE_SIZE) : 56} />
       </Card>
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.md, padding: SPACING.xl },
   row: { flexDirection: 'row' },
   column: { flexDirection: 'column-reverse' },
   description: { flexShrink: 1, alignItems: 'flex-start', gap: SPACING.xs },
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    maxWidth: '100%',
-    marginTop: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.onPrimary,
-  },
-  badgeLabel: { flexShrink: 1 },
-}));
+  badge: { marginTop: SPACING.sm },
+});

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/text/AppText';
 import { createThemedStyles } from '../../../theme/ThemeContext';
-import { SHADOW } from '../../../theme/tokens';
+import { SHADOW, SPACING } from '../../../theme/tokens';
 import { getFontStyle } from '../../../theme/typography';
 
 /** An illustration of two overlapping tiles, with a Latin and an Arabic letter. */
@@ -37,7 +37,7 @@ export function LetterTiles({ tileSize }: { tileSize: number }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { alignSelf: 'center' },
+  frame: { alignSelf: 'center', marginVertical: SPACING.sm },
   tile: {
     position: 'absolute',
     alignItems: 'center',

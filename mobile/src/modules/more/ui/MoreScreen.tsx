@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { NavigationRow } from '../../../components/layout/NavigationRow';
 import { RowGroup } from '../../../components/layout/RowGroup';
 import { Screen } from '../../../components/layout/Screen';
@@ -9,17 +9,15 @@ import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
 import { useFavourites, useHistory, useStores } from '../../../state/storeHooks';
 import { SPACING } from '../../../theme/tokens';
+import { useHasLargeFont } from '../../../theme/useHasLargeFont';
 import { useIsTwoColumn } from '../../../theme/useIsTwoColumn';
 import { CollectionCard } from './CollectionCard';
 import { DictionaryCard } from './DictionaryCard';
 
-/** Above this font scale, half of a phone's width no longer holds a card's title. */
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.15;
-
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const isTwoColumn = useIsTwoColumn();
-  const hasLargeFont = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const isStacked = useHasLargeFont() || isTwoColumn;
   const entryCount = useHistory(({ entries }) => entries.length);
   const { findEntry } = useStores().history.getState();
   const favouriteCount = useFavourites(
@@ -30,25 +28,22 @@ export function MoreScreen(): ReactNode {
     <Screen title={t('titles.more')}>
       <ScrollView contentContainerStyle={[styles.content, isTwoColumn && styles.wideContent]}>
         <View style={[styles.group, isTwoColumn && styles.row]}>
-          <DictionaryCard
-            isStacked={isTwoColumn || hasLargeFont}
-            style={isTwoColumn && styles.cell}
-          />
+          <DictionaryCard isStacked={isStacked} style={isTwoColumn && styles.cell} />
           <View style={[styles.group, isTwoColumn && styles.cell]}>
-            <View style={[styles.group, styles.collections, !hasLargeFont && styles.row]}>
+            <View style={[styles.group, styles.growing, !isStacked && styles.row]}>
               <CollectionCard
                 name="history"
                 icon="time-outline"
                 tone="accent"
                 itemCount={entryCount}
-                style={!hasLargeFont && styles.cell}
+                style={isStacked ? styles.growing : styles.cell}
               />
               <CollectionCard
                 name="favourites"
                 icon="star-outline"
                 tone="warning"
                 itemCount={favouriteCount}
-                style={!hasLargeFont && styles.cell}
+                style={isStacked ? styles.growing : styles.cell}
               />
             </View>
             <RowGroup>
@@ -75,10 +70,10 @@ export function MoreScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { alignSelf: 'center', width: '100%', maxWidth: 960, padding: SPACING.lg },
-  wideContent: { padding: SPACING.xxl },
+  wideContent: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xxl },
   group: { gap: SPACING.md },
   row: { flexDirection: 'row' },
   cell: { flex: 1 },
-  collections: { flexGrow: 1 },
+  growing: { flexGrow: 1 },
   note: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.xxxl },
 });

@@ -1,6 +1,6 @@
 export const SETTINGS_PAGES = [
-  { name: 'privacy', icon: 'shield-checkmark-outline', tone: 'accent' },
-  { name: 'licences', icon: 'ribbon-outline', tone: 'tertiary' },
+  { name: 'privacy', icon: 'shield-checkmark-outline' },
+  { name: 'licences', icon: 'ribbon-outline' },
 ] as const;
 
 export type SettingsPageName = (typeof SETTINGS_PAGES)[number]['name'];

@@ -4,6 +4,7 @@ import { IconTile } from '../../../components/layout/IconTile';
 import { AppText } from '../../../components/text/AppText';
 import type { IconName } from '../../../components/text/Icon';
 import { SPACING, type Tone } from '../../../theme/tokens';
+import { useHasLargeFont } from '../../../theme/useHasLargeFont';
 
 export interface IconLabelProps extends PropsWithChildren {
   icon: IconName;
@@ -12,11 +13,12 @@ export interface IconLabelProps extends PropsWithChildren {
   subtitle?: string;
 }
 
-/** `children` stand on the end side. */
+/** `children` stand on the end side. A large font takes the room of the icon. */
 export function IconLabel({ icon, tone, title, subtitle, children }: IconLabelProps): ReactNode {
+  const hasLargeFont = useHasLargeFont();
   return (
     <View style={styles.row}>
-      <IconTile icon={icon} tone={tone} />
+      {!hasLargeFont && <IconTile icon={icon} tone={tone} />}
       <View style={styles.titles}>
         <AppText weight={500}>{title}</AppText>
         {subtitle !== undefined && (

@@ -45,11 +45,11 @@ export function SettingsList({ selectedPage, onOpenPage }: SettingsListProps): R
         <ToggleRow setting="haptics" icon="pulse-outline" />
       </RowGroup>
       <RowGroup>
-        {SETTINGS_PAGES.map(({ name, icon, tone }) => (
+        {SETTINGS_PAGES.map(({ name, icon }) => (
           <NavigationRow
             key={name}
             icon={icon}
-            tone={tone}
+            tone="tertiary"
             title={t(`settings.${name}`)}
             isSelected={name === selectedPage}
             onPress={() => onOpenPage(name)}

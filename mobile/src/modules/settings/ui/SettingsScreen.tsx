@@ -3,11 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layout/Screen';
 import { SplitView } from '../../../components/layout/SplitView';
+import { useBackButton } from '../../../components/layout/useBackButton';
 import { useIsTwoColumn } from '../../../theme/useIsTwoColumn';
 import { SETTINGS_PAGES, type SettingsPageName } from '../logic/settingsPages';
 import { LicencesPage } from './LicencesPage';
 import { PrivacyPage } from './PrivacyPage';
 import { SettingsList } from './SettingsList';
+
+function closePage(): void {
+  router.dismissTo('/more/settings');
+}
 
 /** Serves `/more/settings` and its sub-pages. Two columns show the list and a page on both. */
 export function SettingsScreen(): ReactNode {
@@ -18,6 +23,9 @@ export function SettingsScreen(): ReactNode {
   const detailPage = requestedPage ?? 'privacy';
   const isListVisible = isTwoColumn || requestedPage === undefined;
 
+  // A page selected in two columns has no stack entry to pop once the window narrows.
+  useBackButton(isListVisible ? null : closePage);
+
   function openPage(name: SettingsPageName): void {
     // Changing the parameter keeps the list mounted, with its scroll position.
     if (isTwoColumn) router.setParams({ page: name });
@@ -27,7 +35,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen
       title={isListVisible ? t('titles.settings') : t(`settings.${detailPage}`)}
-      onBack={() => router.dismissTo(isListVisible ? '/more' : '/more/settings')}
+      onBack={isListVisible ? () => router.dismissTo('/more') : closePage}
     >
       <SplitView
         primaryPane={requestedPage ? 'detail' : 'list'}
