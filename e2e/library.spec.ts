@@ -31,7 +31,7 @@ test('acceptance 10: a starred word is listed, and unstarring it empties the lis
   await page.getByRole('searchbox').fill('journey');
   await getButton(page, 'journey, noun').tap();
   await getButton(page, 'Add to favourites').tap();
-  await getButton(page, 'Back').tap();
+  await page.getByRole('tab', { name: 'More' }).tap();
   await page.getByRole('button', { name: 'Favourites', exact: true }).tap();
   await expect(getButton(page, 'journey')).toBeVisible();
 

@@ -17,12 +17,11 @@ export function useListSelection(openDetailRoute: (id: string) => void): ListSel
   const isTwoColumn = useIsTwoColumn();
   const [selectedId, setSelectedId] = useState<string>();
   const isListCovered = !isTwoColumn && selectedId !== undefined;
-
-  useBackButton(isListCovered ? () => setSelectedId(undefined) : null);
-
+  const closeDetail = isListCovered ? () => setSelectedId(undefined) : undefined;
+  useBackButton(closeDetail ?? null);
   return {
     selectedId,
     selectItem: isTwoColumn || isListCovered ? setSelectedId : openDetailRoute,
-    closeDetail: isListCovered ? () => setSelectedId(undefined) : undefined,
+    closeDetail,
   };
 }

@@ -2,7 +2,17 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../../../components/overlays/ToastHost';
+import {
+  findFavourite,
+  type Favourite,
+  type FavouritesState,
+} from '../../../state/favouritesStore';
 import { useStores } from '../../../state/storeHooks';
+
+/** Does nothing if the item has been starred again in the meantime. */
+function restoreFavourite(state: FavouritesState, favourite: Favourite): void {
+  if (!findFavourite(state, favourite.kind, favourite.refId)) state.addFavourite(favourite);
+}
 
 /** Offers Undo while the screen has focus, because an unstarred row disappears with its star. */
 export function useUndoUnstar(): void {
@@ -12,7 +22,7 @@ export function useUndoUnstar(): void {
   useFocusEffect(
     useCallback(
       () =>
-        favouritesStore.subscribe(({ favourites, addFavourite }, previousState) => {
+        favouritesStore.subscribe(({ favourites }, previousState) => {
           const remainingFavourites = new Set(favourites);
           const removedFavourite = previousState.favourites.find(
             (favourite) => !remainingFavourites.has(favourite),
@@ -20,7 +30,7 @@ export function useUndoUnstar(): void {
           if (!removedFavourite) return;
           showToast(t('favourites.removed'), {
             label: t('common.undo'),
-            onPress: () => addFavourite(removedFavourite),
+            onPress: () => restoreFavourite(favouritesStore.getState(), removedFavourite),
           });
         }),
       [favouritesStore, showToast, t],

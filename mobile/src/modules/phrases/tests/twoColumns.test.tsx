@@ -1,6 +1,7 @@
 import { createFavourite } from '@mafhoom/dev/src/sampleData';
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { pressBackButton } from '../../../../tests/support/backButton';
 import { WINDOW_SIZES } from '../../../../tests/support/device';
 import { getSearchField, resizeWindow, searchFor } from '../../../../tests/support/listSteps';
 import { advanceTime, pressControl, renderApp } from '../../../../tests/support/renderApp';
@@ -81,12 +82,15 @@ test('rotating to one column keeps the selected category open', async () => {
   expect(phrase).toBeOnTheScreen();
 });
 
-test('after rotating to one column, Back leads to the grid', async () => {
+test.each([
+  ['the back button of the header', () => pressControl('Back')],
+  ["Android's back button", pressBackButton],
+])('after rotating to one column, %s leads to the grid', async (_name, goBack) => {
   await renderOnTablet();
   await pressControl('Airport');
   await resizeWindow('phone');
 
-  await pressControl('Back');
+  await goBack();
 
   expect(screen.getByRole('button', { name: 'Hotel' })).toBeOnTheScreen();
 });

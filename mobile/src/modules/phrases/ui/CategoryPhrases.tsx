@@ -26,20 +26,19 @@ export const CategoryPhrases = memo(function CategoryPhrases({
       key={`${category.id}/${highlightedId}`}
       phrases={filterByCategory(PHRASES, category)}
       highlightedId={highlightedId}
-      header={
-        <View style={styles.header}>
-          {isTwoColumn && (
-            <AppText role="heading" size={20} weight={700} style={styles.title}>
-              {formatName(category)}
-            </AppText>
-          )}
-        </View>
+      toolbar={
+        isTwoColumn && (
+          <AppText role="heading" size={20} weight={700} style={styles.title}>
+            {formatName(category)}
+          </AppText>
+        )
       }
+      header={<View style={styles.topSpace} />}
     />
   );
 });
 
 const styles = StyleSheet.create({
-  header: { paddingTop: SPACING.sm },
-  title: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.lg, paddingBottom: SPACING.md },
+  topSpace: { height: SPACING.sm },
+  title: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
 });
