@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useInterfaceDirection } from '../../i18n/InterfaceLanguageProvider';
 import { useTheme } from '../../theme/ThemeContext';
@@ -18,7 +18,11 @@ interface IconProps {
 }
 
 /** Decorative: the control that contains it has the label. */
-export function Icon({ name, size = 24, color = 'textSecondary' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  color = 'textSecondary',
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   const isMirrored = useInterfaceDirection() === 'rtl' && DIRECTIONAL_ICON.test(name);
   return (
@@ -30,7 +34,7 @@ export function Icon({ name, size = 24, color = 'textSecondary' }: IconProps): R
       style={isMirrored && styles.mirrored}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   mirrored: { transform: [{ scaleX: -1 }] },
