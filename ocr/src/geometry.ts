@@ -119,6 +119,26 @@ export function scaleBox(box: RotatedBox, factor: number): RotatedBox {
   };
 }
 
+/** Moves `box` by `offset` in its own coordinate system. */
+export function translateBox(box: RotatedBox, offset: Point): RotatedBox {
+  const { x, y } = getCenter(box);
+  return createCenteredBox(
+    { x: x + offset.x, y: y + offset.y },
+    getWidth(box),
+    getHeight(box),
+    box.angle,
+  );
+}
+
+export function padBox(box: RotatedBox, paddingX: number, paddingY: number): RotatedBox {
+  return createCenteredBox(
+    getCenter(box),
+    getWidth(box) + 2 * paddingX,
+    getHeight(box) + 2 * paddingY,
+    box.angle,
+  );
+}
+
 /** Returns the bounding frame of `box` in whole pixels. */
 export function convertBoxToFrame(box: RotatedBox): Frame {
   const bounds = projectBox(box, 0);

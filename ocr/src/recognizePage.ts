@@ -1,60 +1,41 @@
-import { detectLines, type LineCandidate } from './detection/detectLines';
-import { convertBoxToFrame, getArea, getIntersectionArea, type RotatedBox } from './geometry';
-import { cropLine } from './recognition/cropLine';
-import type { ModelName, TesseractEngine } from './recognition/tesseractEngine';
-import { sumBy } from './statistics';
-import type { ColorImage, RecognizedPage } from './types';
+import { convertBoxToFrame } from './geometry';
+import { findIsolatedNumbers } from './numbers/findIsolatedNumbers';
+import { readNumbers } from './numbers/readNumbers';
+import { detectOrientedLines } from './recognition/detectOrientedLines';
+import { joinWords } from './recognition/joinWords';
+import { readLines, type LineReading } from './recognition/readLines';
+import type { PageContext } from './recognition/readWords';
+import { restoreCommas } from './recognition/restoreCommas';
+import { selectLines } from './recognition/selectLines';
+import { splitAtGutters } from './recognition/splitAtGutters';
+import type { TesseractEngine } from './recognition/tesseractEngine';
+import { TimeBudget } from './recognition/TimeBudget';
+import { isArabicWord } from './recognition/words';
+import type { ColorImage, RecognizedPage, TextLine } from './types';
 
-interface Reading {
-  text: string;
-  confidence: number;
-  box: RotatedBox;
+function readPage(context: PageContext): LineReading[] {
+  const candidates = detectOrientedLines(context);
+  const textLines = splitAtGutters(selectLines(readLines(context, candidates)));
+  if (textLines.length === 0) return [];
+  const isArabicPage = textLines.some(({ words }) => words.some(isArabicWord));
+  const numberLines = findIsolatedNumbers(context, candidates, textLines, isArabicPage);
+  return textLines
+    .map((line) => restoreCommas(context, readNumbers(context, line, isArabicPage)))
+    .filter(({ words }) => words.length > 0)
+    .concat(numberLines);
 }
 
-const TIMEOUT_MS = 12_000;
-const HIGH_CONFIDENCE = 85;
-const MIN_CONFIDENCE = 60;
-const MAX_OVERLAP = 0.5;
-
-function readLine(engine: TesseractEngine, candidate: LineCandidate, model: ModelName): Reading {
-  const words = engine.recognizeWords(cropLine(candidate, 1), model, 'rawLine');
-  const confidence =
-    sumBy(words, (word) => word.confidence * word.text.length) /
-    sumBy(words, (word) => word.text.length);
-  return { text: words.map((word) => word.text).join(' '), confidence, box: candidate.box };
+function createTextLine({ words, box }: LineReading): TextLine {
+  return { text: joinWords(words), frame: convertBoxToFrame(box), angle: box.angle };
 }
 
-export function recognizePage(engine: TesseractEngine, image: ColorImage): RecognizedPage {
-  const deadline = performance.now() + TIMEOUT_MS;
-  const readings: Reading[] = [];
-  for (const candidate of detectLines(image)) {
-    if (performance.now() > deadline) break;
-    const reading = readLine(engine, candidate, 'ara');
-    readings.push(reading);
-    if (!(reading.confidence >= HIGH_CONFIDENCE)) readings.push(readLine(engine, candidate, 'eng'));
-  }
-  const getScore = ({ confidence, text }: Reading): number =>
-    (confidence - MIN_CONFIDENCE) * (text.length - 1);
-  const selected: Reading[] = [];
-  for (const reading of readings
-    .filter((item) => getScore(item) > 0)
-    .sort((a, b) => getScore(b) - getScore(a))) {
-    const isCovered = selected.some(
-      ({ box }) =>
-        getIntersectionArea(box, reading.box) >
-        MAX_OVERLAP * Math.min(getArea(box), getArea(reading.box)),
-    );
-    if (!isCovered) selected.push(reading);
-  }
-  const lines = selected.map(({ text, box }) => ({
-    text,
-    frame: convertBoxToFrame(box),
-    angle: box.angle,
-  }));
-  return {
-    width: image.width,
-    height: image.height,
-    lines,
-    isComplete: performance.now() <= deadline,
-  };
+/** Reads the Arabic and English lines of `image`, in no particular order. */
+export function recognizePage(
+  engine: TesseractEngine,
+  image: ColorImage,
+  getTimeMs: () => number = () => performance.now(),
+): RecognizedPage {
+  const budget = new TimeBudget(getTimeMs);
+  const lines = readPage({ engine, image, budget }).map(createTextLine);
+  return { width: image.width, height: image.height, lines, isComplete: !budget.hasExpired };
 }

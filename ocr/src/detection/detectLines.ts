@@ -7,88 +7,122 @@ import {
   scaleBox,
   type RotatedBox,
 } from '../geometry';
-import { extractChannel, LUMINANCE } from '../image/channels';
-import { downscaleImage } from '../image/transformImage';
+import {
+  BLUE_YELLOW,
+  extractChannel,
+  LUMINANCE,
+  RED_GREEN,
+  stretchContrast,
+  type Channel,
+} from '../image/channels';
+import { downscaleImage, upscaleImage } from '../image/transformImage';
 import type { ColorImage, GrayImage } from '../types';
 import { computeLocalContrast } from './computeLocalContrast';
 import { findComponents } from './findComponents';
 import { groupFragments, type Fragment } from './groupFragments';
 import { growLines } from './growLines';
+import { getInkDifference, measureInkContrast, type InkContrast } from './inkContrast';
 import { measureClutter } from './measureClutter';
+import { estimateSlant } from './runs';
 import { SpatialIndex } from './SpatialIndex';
+import { splitStackedLines } from './splitStackedLines';
 
 /** An area that may be one line of text. Candidates of different passes overlap. */
 export interface LineCandidate {
   box: RotatedBox;
-  /** The full-size channel in which the line was found. */
-  channelImage: GrayImage;
-  /** True if the text is lighter than its background in `channelImage`. */
-  isLight: boolean;
-  /** Higher for candidates that are more likely to be text. */
+  ink: InkContrast;
+  /** Clockwise lean of the upright strokes in radians, from italics or perspective. */
+  slant: number;
+  /** Fraction of the surroundings that is not plain background. */
+  clutter: number;
+  /** Grows with contrast, length and plain surroundings. Printed lines exceed 1,000. */
   priority: number;
 }
 
 interface DetectionPass {
-  downscaleFactor: number;
+  /** Image pixels per pixel of the pass: 0.5 or an integer. */
+  pixelSize: number;
+  /** A higher factor separates letters from what they touch, and loses thin strokes. */
   deviationFactor: number;
   minHeight: number;
+  splitsLines: boolean;
 }
 
-const PASSES: DetectionPass[] = [
-  { downscaleFactor: 1, deviationFactor: 0.45, minHeight: 10 },
-  { downscaleFactor: 2, deviationFactor: 0.85, minHeight: 14 },
-  { downscaleFactor: 4, deviationFactor: 0.5, minHeight: 14 },
-];
-const MIN_ASPECT_RATIO = 0.8;
+const CHROMA_PASS: DetectionPass = {
+  pixelSize: 2,
+  deviationFactor: 0.5,
+  minHeight: 9,
+  splitsLines: false,
+};
+const PASSES_BY_CHANNEL = new Map<Channel, DetectionPass[]>([
+  [
+    LUMINANCE,
+    [
+      { pixelSize: 1, deviationFactor: 0.45, minHeight: 9, splitsLines: false },
+      { pixelSize: 2, deviationFactor: 0.85, minHeight: 12, splitsLines: true },
+      { pixelSize: 4, deviationFactor: 0.5, minHeight: 14, splitsLines: false },
+      { pixelSize: 1, deviationFactor: 1.1, minHeight: 9, splitsLines: true },
+      { pixelSize: 0.5, deviationFactor: 0.6, minHeight: 14, splitsLines: true },
+    ],
+  ],
+  [RED_GREEN, [CHROMA_PASS]],
+  [BLUE_YELLOW, [CHROMA_PASS]],
+]);
+/** A pass with more pixels is skipped, so only small images are upscaled. */
+const MAX_PASS_PIXEL_COUNT = 4_400_000;
 const MIN_FILL_RATIO = 0.08;
-const MAX_FILL_RATIO = 0.65;
-const MAX_CLUTTER = 0.22;
+const MAX_CLUTTER = 0.4;
+/** A cluttered candidate below this priority is texture. A clean one may be a single digit. */
+export const MIN_LINE_PRIORITY = 400;
+export const MAX_CLEAN_CLUTTER = 0.1;
+/** Longer candidates gain no further priority. */
+const FULL_PRIORITY_ASPECT_RATIO = 10;
 /** Fraction of the larger area that two candidates share if they are the same line. */
 const MIN_DUPLICATE_OVERLAP = 0.85;
-/** Longer or taller candidates gain no further priority. */
-const FULL_PRIORITY_ASPECT_RATIO = 6;
-const FULL_PRIORITY_HEIGHT = 30;
+const MAX_DUPLICATE_INK_DIFFERENCE = 1;
 
-function hasLineShape({ box, pixelCount, components }: Fragment, minHeight: number): boolean {
-  const fillRatio = pixelCount / getArea(box);
-  return (
-    components.length > 1 &&
-    getHeight(box) >= minHeight &&
-    getWidth(box) > MIN_ASPECT_RATIO * getHeight(box) &&
-    fillRatio > MIN_FILL_RATIO &&
-    fillRatio < MAX_FILL_RATIO
-  );
+function resizeImage(image: GrayImage, pixelSize: number): GrayImage {
+  if (pixelSize === 1) return image;
+  return pixelSize < 1 ? upscaleImage(image) : downscaleImage(image, pixelSize);
 }
 
-function getPriority({ box, contrast }: Fragment): number {
+function getPriority({ box, contrast }: Fragment, clutter: number): number {
   const aspectRatio = Math.min(FULL_PRIORITY_ASPECT_RATIO, getWidth(box) / getHeight(box));
-  return contrast * aspectRatio * Math.min(FULL_PRIORITY_HEIGHT, getHeight(box));
+  return (contrast * aspectRatio) / (clutter + MAX_CLEAN_CLUTTER);
 }
 
-function runPass(channelImage: GrayImage, pass: DetectionPass): LineCandidate[] {
-  const image = downscaleImage(channelImage, pass.downscaleFactor);
-  const contrast = computeLocalContrast(image, pass.deviationFactor);
-  return [false, true].flatMap((isLight) =>
-    growLines(groupFragments(findComponents(image, contrast, isLight)))
-      .filter(
-        (line) =>
-          hasLineShape(line, pass.minHeight) &&
-          measureClutter(image, line.box, isLight) < MAX_CLUTTER,
-      )
-      .map((line) => ({
-        box: scaleBox(line.box, pass.downscaleFactor),
-        channelImage,
-        isLight,
-        priority: getPriority(line) / Math.sqrt(pass.downscaleFactor),
-      })),
-  );
+function runPass(
+  image: ColorImage,
+  channel: Channel,
+  channelImage: GrayImage,
+  pass: DetectionPass,
+): LineCandidate[] {
+  const passImage = resizeImage(channelImage, pass.pixelSize);
+  const contrast = computeLocalContrast(passImage, pass.deviationFactor);
+  return [false, true].flatMap((isLight) => {
+    const fragments = groupFragments(findComponents(passImage, contrast, isLight));
+    const lines = growLines(
+      pass.splitsLines ? fragments.flatMap(splitStackedLines) : fragments,
+    ).filter(
+      ({ box, pixelCount }) =>
+        getHeight(box) >= pass.minHeight && pixelCount >= MIN_FILL_RATIO * getArea(box),
+    );
+    return lines.flatMap((line) => {
+      const clutter = measureClutter(passImage, line.box, isLight);
+      const priority = getPriority(line, clutter);
+      if (clutter >= (priority >= MIN_LINE_PRIORITY ? MAX_CLUTTER : MAX_CLEAN_CLUTTER)) return [];
+      const box = scaleBox(line.box, pass.pixelSize);
+      const ink = measureInkContrast(image, box, channel, isLight);
+      return { box, ink, slant: estimateSlant(line.runs, box.angle), clutter, priority };
+    });
+  });
 }
 
 function isDuplicate(first: LineCandidate, second: LineCandidate): boolean {
   const maxArea = Math.max(getArea(first.box), getArea(second.box));
   return (
-    first.isLight === second.isLight &&
-    getIntersectionArea(first.box, second.box) > MIN_DUPLICATE_OVERLAP * maxArea
+    getIntersectionArea(first.box, second.box) > MIN_DUPLICATE_OVERLAP * maxArea &&
+    getInkDifference(first.ink, second.ink) < MAX_DUPLICATE_INK_DIFFERENCE
   );
 }
 
@@ -103,10 +137,16 @@ function removeDuplicates(candidates: readonly LineCandidate[]): LineCandidate[]
   );
 }
 
-/** Returns candidates of both polarities and every size, highest priority first. */
-export function detectLines(image: ColorImage): LineCandidate[] {
-  const luminance = extractChannel(image, LUMINANCE);
-  return removeDuplicates(PASSES.flatMap((pass) => runPass(luminance, pass))).sort(
-    (a, b) => b.priority - a.priority,
-  );
+/**
+ * Returns candidates of any color, polarity and size, highest priority first. No further pass
+ * starts once `isExpired` returns true.
+ */
+export function detectLines(image: ColorImage, isExpired: () => boolean): LineCandidate[] {
+  const candidates = [...PASSES_BY_CHANNEL].flatMap(([channel, passes]) => {
+    const channelImage = stretchContrast(extractChannel(image, channel));
+    return passes
+      .filter(({ pixelSize }) => channelImage.data.length / pixelSize ** 2 <= MAX_PASS_PIXEL_COUNT)
+      .flatMap((pass) => (isExpired() ? [] : runPass(image, channel, channelImage, pass)));
+  });
+  return removeDuplicates(candidates).sort((a, b) => b.priority - a.priority);
 }

@@ -3,6 +3,7 @@ import {
   getHorizontalOverlap,
   getVerticalOverlap,
   getWidth,
+  padBox,
   projectBox,
   uniteBoxes,
   type Box,
@@ -11,6 +12,8 @@ import { createFragment, type Fragment } from './groupFragments';
 import { SpatialIndex } from './SpatialIndex';
 
 const MIN_SEED_HEIGHT = 8;
+/** A line that widens by fewer pixels has reached its ends. */
+const MIN_GROWTH = 2;
 const MIN_CONTRAST_RATIO = 0.45;
 const MAX_CONTRAST_RATIO = 1.8;
 const MIN_SMALL_PRINT_COMPONENT_COUNT = 4;
@@ -59,19 +62,7 @@ function belongsToLine(line: Fragment, fragment: Fragment, seedHeight: number): 
 }
 
 function getSearchArea({ box }: Fragment, seedHeight: number): Box {
-  const maxGap = MAX_GAP * seedHeight;
-  const maxDistance = MAX_MARK_DISTANCE * seedHeight;
-  const { angle, left, right, top, bottom } = box;
-  return projectBox(
-    {
-      angle,
-      left: left - maxGap,
-      right: right + maxGap,
-      top: top - maxDistance,
-      bottom: bottom + maxDistance,
-    },
-    0,
-  );
+  return projectBox(padBox(box, MAX_GAP * seedHeight, MAX_MARK_DISTANCE * seedHeight), 0);
 }
 
 /** Extends each fragment, largest first, with the words, dots and punctuation along its baseline. */
@@ -89,7 +80,7 @@ export function growLines(fragments: readonly Fragment[]): Fragment[] {
     additions.forEach((fragment) => usedFragments.add(fragment));
     const components = [line, ...additions].flatMap((fragment) => fragment.components);
     const extendedLine = createFragment(components, line.box.angle);
-    const isWider = getWidth(extendedLine.box) > getWidth(line.box) + 2;
+    const isWider = getWidth(extendedLine.box) > getWidth(line.box) + MIN_GROWTH;
     return isWider ? extendLine(extendedLine, seedHeight) : extendedLine;
   }
 

@@ -8,15 +8,17 @@ export interface Run {
   right: number;
 }
 
+interface AngleSearch {
+  range: number;
+  step: number;
+}
+
 const DEGREE = Math.PI / 180;
-/** Coarse-to-fine search; each range is centered on the previous result. */
-const ANGLE_SEARCHES = [
-  { range: 27 * DEGREE, step: 1.5 * DEGREE },
-  { range: 1.2 * DEGREE, step: 0.2 * DEGREE },
-];
+const COARSE_SEARCH: AngleSearch = { range: 27 * DEGREE, step: 1.5 * DEGREE };
+const FINE_SEARCH: AngleSearch = { range: 1.2 * DEGREE, step: 0.2 * DEGREE };
 const MAX_SAMPLE_COUNT = 2000;
-/** A power of two above any line's height, so that rows can wrap around in the profile. */
-const PROFILE_LENGTH = 512;
+/** A power of two above any line's size, so that rows can wrap around in the profile. */
+const PROFILE_LENGTH = 2048;
 
 export function countPixels(runs: readonly Run[]): number {
   return sumBy(runs, ({ left, right }) => right - left);
@@ -46,7 +48,8 @@ function samplePixels(runs: readonly Run[]): number[] {
   for (const { y, left, right } of runs) {
     for (; left + offset < right; offset += stride) {
       // A deterministic dither removes the pixel grid's bias toward 0 degrees.
-      coordinates.push(left + offset, y + ((coordinates.length * Math.SQRT1_2) % 1));
+      const seed = coordinates.length;
+      coordinates.push(left + offset + ((seed * Math.LN2) % 1), y + ((seed * Math.SQRT1_2) % 1));
     }
     offset -= right - left;
   }
@@ -65,17 +68,29 @@ function measureProfileEnergy(coordinates: number[], angle: number, profile: Uin
   return energy;
 }
 
+function findBestAngle(
+  coordinates: number[],
+  center: number,
+  { range, step }: AngleSearch,
+): number {
+  const profile = new Uint16Array(PROFILE_LENGTH);
+  let best = { angle: center, energy: 0 };
+  for (let angle = center - range; angle <= center + range; angle += step) {
+    // An oblique projection is shorter, which alone raises its energy by the inverse cosine.
+    const energy = measureProfileEnergy(coordinates, angle, profile) * Math.cos(angle - center);
+    if (energy > best.energy) best = { angle, energy };
+  }
+  return best.angle;
+}
+
 /** Returns the angle at which the pixels of `runs` concentrate in the fewest rows. */
 export function estimateAngle(runs: readonly Run[]): number {
   const coordinates = samplePixels(runs);
-  const profile = new Uint16Array(PROFILE_LENGTH);
-  let best = { angle: 0, energy: 0 };
-  for (const { range, step } of ANGLE_SEARCHES) {
-    const center = best.angle;
-    for (let angle = center - range; angle <= center + range; angle += step) {
-      const energy = measureProfileEnergy(coordinates, angle, profile);
-      if (energy > best.energy) best = { angle, energy };
-    }
-  }
-  return best.angle;
+  return findBestAngle(coordinates, findBestAngle(coordinates, 0, COARSE_SEARCH), FINE_SEARCH);
+}
+
+/** Returns the clockwise lean of upright strokes against a baseline at `angle`, in radians. */
+export function estimateSlant(runs: readonly Run[], angle: number): number {
+  const uprightAngle = angle + Math.PI / 2;
+  return findBestAngle(samplePixels(runs), uprightAngle, COARSE_SEARCH) - uprightAngle;
 }

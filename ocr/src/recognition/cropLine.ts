@@ -1,66 +1,145 @@
 import type { LineCandidate } from '../detection/detectLines';
-import { getHeight, getWidth } from '../geometry';
-import { clampValue, getQuantile } from '../statistics';
-import type { GrayImage } from '../types';
+import type { InkContrast } from '../detection/inkContrast';
+import { getCenter, getHeight, getWidth } from '../geometry';
+import type { ColorImage, GrayImage } from '../types';
 
-const TEXT_HEIGHT = 36;
-const MARGIN = 2;
-const MAX_SAMPLES_PER_AXIS = 4;
-const BACKGROUND_QUANTILE = 0.7;
-const INK_QUANTILE = 0.04;
-const WHITE_POINT = 0.85;
-
-function samplePixel({ width, height, data }: GrayImage, sourceX: number, sourceY: number): number {
-  const x = clampValue(sourceX - 0.5, 0, width - 1.001);
-  const y = clampValue(sourceY - 0.5, 0, height - 1.001);
-  const index = Math.floor(y) * width + Math.floor(x);
-  const fractionX = x - Math.floor(x);
-  const upper = data[index] + (data[index + 1] - data[index]) * fractionX;
-  const lower = data[index + width] + (data[index + width + 1] - data[index + width]) * fractionX;
-  return upper + (lower - upper) * (y - Math.floor(y));
+export interface CropOptions {
+  /** Height of the line in the crop, at most `CROP_HEIGHT - 2 * MARGIN`, and even. */
+  textHeight: number;
+  /** Horizontal scale relative to the vertical. */
+  stretch: number;
+  correctsSlant: boolean;
+  /** Level that becomes white, from 0 for ink to 1 for background. Lower values thin the strokes. */
+  whitePoint: number;
 }
 
-/** Returns the line deskewed, dark on white, evenly lit and scaled to `TEXT_HEIGHT`. */
-export function cropLine(
-  { box, channelImage, isLight }: LineCandidate,
-  padding: number,
-): GrayImage {
-  const step = getHeight(box) / TEXT_HEIGHT;
-  const width = Math.ceil(getWidth(box) / step) + 2 * MARGIN;
-  const height = TEXT_HEIGHT + 2 * MARGIN;
-  const [sin, cos] = [Math.sin(box.angle), Math.cos(box.angle)];
-  const sampleCount = Math.min(MAX_SAMPLES_PER_AXIS, Math.ceil(step));
-  const columns = new Float32Array(width * height).map((_, index) => {
-    let sum = 0;
-    for (let sample = 0; sample < sampleCount ** 2; sample++) {
-      const x =
-        box.left +
-        (Math.floor(index / height) - MARGIN + ((sample % sampleCount) + 0.5) / sampleCount) * step;
-      const y =
-        box.top +
-        ((index % height) - MARGIN + (Math.floor(sample / sampleCount) + 0.5) / sampleCount) * step;
-      sum += samplePixel(channelImage, x * cos - y * sin, x * sin + y * cos);
+export interface LineCrop extends GrayImage {
+  /** For each column, its horizontal position in the coordinate system of the candidate's box. */
+  columnPositions: number[];
+}
+
+/** Column-major samples in units of the line's ink contrast; the background is higher. */
+interface Samples {
+  width: number;
+  height: number;
+  values: Float32Array;
+}
+
+export const DEFAULT_CROP: CropOptions = {
+  textHeight: 36,
+  stretch: 1,
+  correctsSlant: false,
+  whitePoint: 0.85,
+};
+
+/** The input height of Tesseract's Arabic network, which therefore does not resample the crop. */
+const CROP_HEIGHT = 48;
+const MARGIN = 2;
+const MAX_SAMPLES_PER_AXIS = 3;
+/** Ink and background levels are measured over this many line heights on either side. */
+const LEVEL_WINDOW_RADIUS = 2;
+const LEVEL_SAMPLE_STRIDE = 13;
+const BACKGROUND_QUANTILE = 0.7;
+const INK_QUANTILE = 0.04;
+/** Keeps the noise of a blank stretch from being amplified into ink. */
+const MIN_LOCAL_CONTRAST = 0.7;
+
+/** Returns a bilinear sampler of `image` along the color axis from the text to its background. */
+function createSampler(
+  { width, height, data }: ColorImage,
+  ink: InkContrast,
+): (x: number, y: number) => number {
+  const squaredLength = Math.max(1, ink.red ** 2 + ink.green ** 2 + ink.blue ** 2);
+  const getLevel = (offset: number): number =>
+    ink.red * data[offset] + ink.green * data[offset + 1] + ink.blue * data[offset + 2];
+  return (imageX, imageY) => {
+    const x = Math.max(0, Math.min(width - 1.001, imageX - 0.5));
+    const y = Math.max(0, Math.min(height - 1.001, imageY - 0.5));
+    const upperOffset = 4 * (Math.floor(y) * width + Math.floor(x));
+    const lowerOffset = upperOffset + 4 * width;
+    const upper = interpolateValue(
+      getLevel(upperOffset),
+      getLevel(upperOffset + 4),
+      x - Math.floor(x),
+    );
+    const lower = interpolateValue(
+      getLevel(lowerOffset),
+      getLevel(lowerOffset + 4),
+      x - Math.floor(x),
+    );
+    return interpolateValue(upper, lower, y - Math.floor(y)) / squaredLength;
+  };
+}
+
+function interpolateValue(start: number, end: number, fraction: number): number {
+  return start + (end - start) * fraction;
+}
+
+function measureLevels(
+  { height, values }: Samples,
+  blockIndex: number,
+): { background: number; contrast: number } {
+  const blockSize = height * height;
+  const window = values.subarray(
+    Math.max(0, blockIndex - LEVEL_WINDOW_RADIUS) * blockSize,
+    (blockIndex + LEVEL_WINDOW_RADIUS) * blockSize,
+  );
+  const levels = new Float32Array(Math.ceil(window.length / LEVEL_SAMPLE_STRIDE))
+    .map((_, index) => window[index * LEVEL_SAMPLE_STRIDE])
+    .sort();
+  const background = levels[Math.floor(BACKGROUND_QUANTILE * levels.length)];
+  const inkLevel = levels[Math.floor(INK_QUANTILE * levels.length)];
+  return { background, contrast: Math.max(MIN_LOCAL_CONTRAST, background - inkLevel) };
+}
+
+/** Removes shadows and glare, and centers the samples in `CROP_HEIGHT` white rows. */
+function normalizeLevels(samples: Samples, whitePoint: number): GrayImage {
+  const { width, height, values } = samples;
+  const blockLevels = Array.from({ length: Math.ceil(width / height) + 1 }, (_, index) =>
+    measureLevels(samples, index),
+  );
+  const top = (CROP_HEIGHT - height) / 2;
+  const data = new Uint8ClampedArray(width * CROP_HEIGHT).fill(255);
+  for (let x = 0; x < width; x++) {
+    const start = blockLevels[Math.floor(x / height)];
+    const end = blockLevels[Math.floor(x / height) + 1];
+    const background = interpolateValue(start.background, end.background, (x % height) / height);
+    const contrast = interpolateValue(start.contrast, end.contrast, (x % height) / height);
+    for (let y = 0; y < height; y++) {
+      const level = 1 - (background - values[x * height + y]) / contrast;
+      data[(top + y) * width + x] = (255 * level) / whitePoint;
     }
-    return isLight ? 255 - sum / sampleCount ** 2 : sum / sampleCount ** 2;
-  });
-  const backgrounds = Array.from({ length: Math.ceil(width / height) + 1 }, (_, index) =>
-    Math.max(
-      1,
-      getQuantile(
-        columns.subarray(Math.max(0, index - 2) * height ** 2, (index + 2) * height ** 2),
-        BACKGROUND_QUANTILE,
-      ),
-    ),
-  );
-  const levels = columns.map(
-    (value, index) => value / backgrounds[Math.round(index / height ** 2)],
-  );
-  const inkLevel = getQuantile(levels, INK_QUANTILE);
-  const outputWidth = width + 2 * padding;
-  const data = new Uint8Array(outputWidth * (height + 2 * padding)).fill(255);
-  levels.forEach((level, index) => {
-    data[((index % height) + padding) * outputWidth + Math.floor(index / height) + padding] =
-      255 * clampValue((level - inkLevel) / ((1 - inkLevel) * WHITE_POINT), 0, 1);
-  });
-  return { width: outputWidth, height: height + 2 * padding, data };
+  }
+  return { width, height: CROP_HEIGHT, data: new Uint8Array(data.buffer) };
+}
+
+/** Returns the candidate deskewed, evenly lit and dark on white. */
+export function cropLine(
+  image: ColorImage,
+  { box, ink, slant }: LineCandidate,
+  options: CropOptions,
+): LineCrop {
+  const shear = options.correctsSlant ? -Math.tan(slant) : 0;
+  const stepY = getHeight(box) / options.textHeight;
+  const stepX = stepY / options.stretch;
+  const marginX = MARGIN + Math.round((Math.abs(shear) * options.textHeight) / 4);
+  const width = Math.ceil(getWidth(box) / stepX) + 2 * marginX;
+  const height = options.textHeight + 2 * MARGIN;
+  const columnPositions = Array.from({ length: width }, (_, x) => box.left + (x - marginX) * stepX);
+  const samplesPerAxis = Math.min(MAX_SAMPLES_PER_AXIS, Math.ceil(stepY));
+  const sampleLevel = createSampler(image, ink);
+  const sin = Math.sin(box.angle);
+  const cos = Math.cos(box.angle);
+  const centerRow = getCenter(box).y;
+
+  const values = new Float32Array(width * height);
+  for (let y = 0.5 / samplesPerAxis; y < height; y += 1 / samplesPerAxis) {
+    const row = box.top + (y - MARGIN) * stepY;
+    for (let x = 0.5 / samplesPerAxis; x < width; x += 1 / samplesPerAxis) {
+      const column = columnPositions[0] + x * stepX + shear * (row - centerRow);
+      const level = sampleLevel(column * cos - row * sin, column * sin + row * cos);
+      values[Math.floor(x) * height + Math.floor(y)] += level / (samplesPerAxis * samplesPerAxis);
+    }
+  }
+  return { ...normalizeLevels({ width, height, values }, options.whitePoint), columnPositions };
 }

@@ -8,6 +8,8 @@ declare module 'tesseract.js-core/tesseract-core-simd-lstm.js' {
     SetImageFile(exifOrientation: number, angle: number): number;
     Recognize(monitor: null): number;
     GetTSVText(pageIndex: number): string;
+    /** Returns 0 if `word` is not in the model's word list. */
+    IsValidWord(word: string): number;
   }
 
   export interface TesseractCore {

@@ -9,19 +9,20 @@ export type ModelName = 'ara' | 'eng';
 export type EngineAssets = Record<'wasm' | ModelName, Uint8Array>;
 
 /** `left` and `right` are pixel columns of the recognized image; `confidence` is 0 to 100. */
-export interface Word {
+export interface TesseractWord {
   text: string;
   confidence: number;
   left: number;
   right: number;
 }
 
-const PAGE_SEGMENTATION_MODES = { page: 3, block: 6, line: 7, rawLine: 13 };
+const PAGE_SEGMENTATION_MODES = { page: 3, rawLine: 13 };
 export type SegmentationMode = keyof typeof PAGE_SEGMENTATION_MODES;
 
 export interface TesseractEngine {
   /** Returns the words of a dark-on-light `image` in logical order. */
-  recognizeWords(image: GrayImage, model: ModelName, mode: SegmentationMode): Word[];
+  recognizeWords(image: GrayImage, model: ModelName, mode: SegmentationMode): TesseractWord[];
+  isDictionaryWord(word: string, model: ModelName): boolean;
 }
 
 const LSTM_ENGINE_MODE = 1;
@@ -50,7 +51,7 @@ function encodePgm({ width, height, data }: GrayImage): Uint8Array {
   return file;
 }
 
-function parseWords(tsv: string): Word[] {
+function parseWords(tsv: string): TesseractWord[] {
   return tsv.split('\n').flatMap((row) => {
     const columns = row.split('\t');
     if (columns[0] !== TSV_WORD_LEVEL) return [];
@@ -78,5 +79,6 @@ export async function createTesseractEngine(assets: EngineAssets): Promise<Tesse
       api.Recognize(null);
       return parseWords(api.GetTSVText(0));
     },
+    isDictionaryWord: (word, model) => apis[model].IsValidWord(word) !== 0,
   };
 }

@@ -1,0 +1,122 @@
+import { UNREAD_NUMBER } from '../constants';
+import { MAX_CLEAN_CLUTTER, type LineCandidate } from '../detection/detectLines';
+import { getInkDifference } from '../detection/inkContrast';
+import {
+  alignBox,
+  getHeight,
+  getHorizontalOverlap,
+  getVerticalOverlap,
+  getWidth,
+} from '../geometry';
+import { joinWords } from '../recognition/joinWords';
+import type { LineReading } from '../recognition/readLines';
+import { readWords, type PageContext } from '../recognition/readWords';
+import { areOverlapping } from '../recognition/selectLines';
+import { countDigits, type Word } from '../recognition/words';
+import { getWeightedMedian } from '../statistics';
+import { readNumbers } from './readNumbers';
+
+const MAX_ASPECT_RATIO = 14;
+/** Height of a price relative to its item, whose box includes ascenders and descenders. */
+const MIN_RELATIVE_HEIGHT = 0.33;
+const MAX_RELATIVE_HEIGHT = 1.6;
+const MAX_INK_DIFFERENCE = 0.5;
+/** Away from any row of text, only candidates of this priority and height are read. */
+const MIN_STANDALONE_PRIORITY = 600;
+const MIN_STANDALONE_HEIGHT = 12;
+/** Bars and dots resemble these digits. */
+const AMBIGUOUS_DIGITS = /[01٠١]/g;
+/** A column of prices has at least this many numbers. */
+const MIN_COLUMN_NUMBER_COUNT = 2;
+
+function hasNumber({ words }: LineReading): boolean {
+  return words.some(({ text }) => countDigits(text) > 0 || text.includes(UNREAD_NUMBER));
+}
+
+function findRowLines(
+  { box }: LineCandidate,
+  lines: readonly LineReading[],
+  pageAngle: number,
+): LineReading[] {
+  return lines.filter((line) => {
+    const relativeHeight = getHeight(box) / getHeight(line.box);
+    return (
+      relativeHeight >= MIN_RELATIVE_HEIGHT &&
+      relativeHeight <= MAX_RELATIVE_HEIGHT &&
+      getVerticalOverlap(alignBox(line.box, pageAngle), alignBox(box, pageAngle)) > 0
+    );
+  });
+}
+
+/** True if `reading` is a number even without other numbers above or below it. */
+function isEvidentNumber(reading: LineReading, rowLines: readonly LineReading[]): boolean {
+  const text = joinWords(reading.words);
+  const matchesRow = rowLines.some(
+    ({ ink }) => getInkDifference(ink, reading.ink) < MAX_INK_DIFFERENCE,
+  );
+  const hasSeveralDigits = countDigits(text) > 1;
+  const hasDistinctDigit = countDigits(text.replace(AMBIGUOUS_DIGITS, '')) > 0;
+  return [matchesRow, hasSeveralDigits, hasDistinctDigit].filter(Boolean).length >= 2;
+}
+
+function markAsUnread(reading: LineReading): LineReading {
+  const { left, right } = reading.box;
+  const word: Word = {
+    text: UNREAD_NUMBER,
+    left,
+    right,
+    model: 'ara',
+    letterCount: 0,
+    confidence: 0,
+    score: 0,
+  };
+  return { ...reading, words: [word] };
+}
+
+/**
+ * Returns the prices and other numbers among `candidates` that stand apart from `lines`. Anything
+ * unreadable in a column of prices is returned as `UNREAD_NUMBER`.
+ */
+export function findIsolatedNumbers(
+  context: PageContext,
+  candidates: readonly LineCandidate[],
+  lines: readonly LineReading[],
+  isArabicPage: boolean,
+): LineReading[] {
+  const pageAngle = getWeightedMedian(
+    lines.map(({ box }) => ({ value: box.angle, weight: getWidth(box) })),
+  );
+  const isOnRow = (candidate: LineCandidate): boolean =>
+    findRowLines(candidate, lines, pageAngle).length > 0;
+  const numbers: LineReading[] = [];
+  const otherMarks: LineReading[] = [];
+  for (const candidate of candidates) {
+    const { box, clutter, priority } = candidate;
+    if (clutter >= MAX_CLEAN_CLUTTER || getWidth(box) > MAX_ASPECT_RATIO * getHeight(box)) continue;
+    const isProminent =
+      priority >= MIN_STANDALONE_PRIORITY && getHeight(box) >= MIN_STANDALONE_HEIGHT;
+    if (!isProminent && !isOnRow(candidate)) continue;
+    if ([...lines, ...numbers].some((line) => areOverlapping(line.box, box))) continue;
+    if (context.budget.checkExpired()) break;
+    const words = readWords(context, candidate, isArabicPage ? 'ara' : 'eng');
+    const reading = readNumbers(context, { ...candidate, words }, isArabicPage);
+    (hasNumber(reading) ? numbers : otherMarks).push(reading);
+  }
+
+  const results = numbers.filter((number) =>
+    isEvidentNumber(number, findRowLines(number, lines, pageAngle)),
+  );
+  const prices = numbers.filter(isOnRow);
+  const isInPriceColumn = (reading: LineReading): boolean =>
+    prices.filter(
+      (price) =>
+        price !== reading &&
+        getInkDifference(price.ink, reading.ink) < MAX_INK_DIFFERENCE &&
+        getHorizontalOverlap(alignBox(price.box, pageAngle), alignBox(reading.box, pageAngle)) > 0,
+    ).length >= MIN_COLUMN_NUMBER_COUNT;
+  for (const reading of [...numbers, ...otherMarks.map(markAsUnread)]) {
+    const isNew = !results.some(({ box }) => areOverlapping(box, reading.box));
+    if (isNew && isOnRow(reading) && isInPriceColumn(reading)) results.push(reading);
+  }
+  return results;
+}
