@@ -58,7 +58,7 @@ function parseQuery(query: string): ParsedQuery | null {
   return {
     terms,
     // Adding the article can spell another word: أن is not an exact match of الآن.
-    exactPatterns: [phrase, barePhrase].map(
+    exactPatterns: [...new Set([phrase, barePhrase])].map(
       (spelling) => FIELD_DELIMITER + spelling + FIELD_DELIMITER,
     ),
     prefixPatterns: spellings.flatMap((spelling) => [FIELD_DELIMITER + spelling, ` ${spelling}`]),

@@ -5,6 +5,8 @@ import { SPACING } from '../../theme/tokens';
 
 /** In a lower window, or with larger text, a pinned toolbar would leave no room for the rows. */
 const MIN_HEIGHT_FOR_PINNED_TOOLBAR = 520;
+/** Each keystroke renders the rows within this distance of the viewport as well. */
+const DRAW_DISTANCE = 200;
 
 export interface ListLayoutProps {
   /** The search field and filters. */
@@ -46,6 +48,7 @@ export function ContentList<Item>({
       {isToolbarPinned && <View style={styles.pinned}>{toolbarView}</View>}
       <FlashList
         ref={listRef}
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={
           <>
             {!isToolbarPinned && toolbarView}

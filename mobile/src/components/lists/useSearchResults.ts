@@ -1,13 +1,11 @@
 import { isBlankQuery, type Search } from '@mafhoom/common/search/createSearch';
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 /** Half a frame, so that indexing does not delay scrolling or the screen's transition. */
 const INDEX_BATCH_DURATION_MS = 8;
 
 interface SearchResults<Item> {
   matches: readonly Item[];
-  /** The query that `matches` belong to. It trails the typed one while the rows render. */
-  matchedQuery: string;
   isSearching: boolean;
 }
 
@@ -27,17 +25,16 @@ function indexInBatches<Item>(search: Search<Item>, items: readonly Item[]): () 
   return () => clearTimeout(timer);
 }
 
-/** Searches without delaying the keystroke, and indexes `items` before the first one. */
+/** Also indexes `items` in the background, so that the first keystroke does not have to. */
 export function useSearchResults<Item>(
   search: Search<Item>,
   items: readonly Item[],
   query: string,
 ): SearchResults<Item> {
-  const matchedQuery = useDeferredValue(query);
   useEffect(() => indexInBatches(search, items), [search, items]);
   return useMemo(() => {
-    const isSearching = !isBlankQuery(matchedQuery);
-    const matches = isSearching ? search.findMatches(items, matchedQuery) : items;
-    return { matches, matchedQuery, isSearching };
-  }, [search, items, matchedQuery]);
+    const isSearching = !isBlankQuery(query);
+    const matches = isSearching ? search.findMatches(items, query) : items;
+    return { matches, isSearching };
+  }, [search, items, query]);
 }

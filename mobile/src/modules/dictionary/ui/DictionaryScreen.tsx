@@ -1,19 +1,24 @@
 import { router } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useListSelection } from '../../../components/lists/useListSelection';
 import { openDictionaryEntry } from '../../../components/translation/contentLinks';
-import { useSession, useStores } from '../../../state/storeHooks';
+import { useStores } from '../../../state/storeHooks';
 import { DictionaryBrowser } from './DictionaryBrowser';
 
 export function DictionaryScreen(): ReactNode {
   const { session } = useStores();
   const { selectedId, selectItem, closeDetail } = useListSelection(openDictionaryEntry);
-  const query = useSession(({ dictionaryQuery }) => dictionaryQuery);
-  useEffect(() => () => session.setState({ dictionaryQuery: '' }), [session]);
+  const [query, setQuery] = useState('');
+
+  useEffect(() => {
+    session.setState({ dictionaryQuery: query });
+    return () => session.setState({ dictionaryQuery: '' });
+  }, [session, query]);
+
   return (
     <DictionaryBrowser
       query={query}
-      onChangeQuery={(dictionaryQuery) => session.setState({ dictionaryQuery })}
+      onChangeQuery={setQuery}
       selectedId={selectedId}
       onSelect={selectItem}
       onBack={closeDetail ?? router.back}

@@ -2,10 +2,10 @@ import { dictionarySearch } from '@mafhoom/common/content/dictionarySearch';
 import type { DictionaryEntry } from '@mafhoom/common/content/types';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SearchField } from '../../../components/controls/SearchField';
 import { NoSearchResults } from '../../../components/feedback/NoSearchResults';
 import { GroupedList } from '../../../components/lists/GroupedList';
 import { ResultCountHeading } from '../../../components/lists/ListHeading';
+import { ListSearchField } from '../../../components/lists/ListSearchField';
 import { groupIntoSections } from '../../../components/lists/listSections';
 import { useSearchResults } from '../../../components/lists/useSearchResults';
 import { loadDictionary } from '../../../state/loadDictionary';
@@ -25,7 +25,7 @@ function getInitialLetter({ word }: DictionaryEntry): string {
 export function WordList({ query, onChangeQuery, selectedId, onSelect }: WordListProps): ReactNode {
   const { t } = useTranslation();
   const entries = loadDictionary();
-  const { matches, matchedQuery, isSearching } = useSearchResults(dictionarySearch, entries, query);
+  const { matches, isSearching } = useSearchResults(dictionarySearch, entries, query);
   const sections = useMemo(
     () => (isSearching ? [{ items: matches }] : groupIntoSections(matches, getInitialLetter)),
     [isSearching, matches],
@@ -42,9 +42,9 @@ export function WordList({ query, onChangeQuery, selectedId, onSelect }: WordLis
       sections={sections}
       renderItem={renderEntry}
       selectedId={selectedId}
-      filterKey={matchedQuery}
+      filterKey={query}
       toolbar={
-        <SearchField
+        <ListSearchField
           label={t('lists.searchBothLanguages')}
           query={query}
           onChangeQuery={onChangeQuery}

@@ -18,17 +18,16 @@ export interface HistoryResults {
 
 export function useHistoryResults(query: string, filters: HistoryFilters): HistoryResults {
   const allEntries = useHistory((state) => state.entries);
-  const searchResults = useSearchResults(historySearch, allEntries, query);
+  const { matches, isSearching } = useSearchResults(historySearch, allEntries, query);
   const todayStartTime = useTodayStartTime();
   return useMemo(() => {
-    const { matches, matchedQuery, isSearching } = searchResults;
     const entries = filterEntries(matches, filters, todayStartTime);
     return {
       entries,
       sections: isSearching ? [{ items: entries }] : groupByDay(entries),
       isSearching,
       hasHiddenMatches: entries.length < matches.length,
-      filterKey: [filters.dateRange, getPairKey(filters.pair), matchedQuery].join('/'),
+      filterKey: [filters.dateRange, getPairKey(filters.pair), query].join('/'),
     };
-  }, [searchResults, filters, todayStartTime]);
+  }, [matches, isSearching, query, filters, todayStartTime]);
 }

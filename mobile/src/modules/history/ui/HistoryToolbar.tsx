@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SearchField } from '../../../components/controls/SearchField';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
+import { ListSearchField } from '../../../components/lists/ListSearchField';
 import { SPACING } from '../../../theme/tokens';
 import type { HistoryFilters } from '../logic/historyFilters';
 import { PairFilter } from './PairFilter';
@@ -35,7 +35,7 @@ export function HistoryToolbar({
   return (
     <>
       <View style={styles.row}>
-        <SearchField
+        <ListSearchField
           label={t('history.search')}
           query={query}
           onChangeQuery={onChangeQuery}

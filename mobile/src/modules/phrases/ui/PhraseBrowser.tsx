@@ -2,12 +2,12 @@ import { CATEGORIES, findCategory, PHRASES, phraseSearch } from '@mafhoom/common
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SearchField } from '../../../components/controls/SearchField';
 import { Badge } from '../../../components/details/Badge';
 import { NoSearchResults } from '../../../components/feedback/NoSearchResults';
 import { Screen } from '../../../components/layout/Screen';
 import { SplitView } from '../../../components/layout/SplitView';
 import { ResultCountHeading } from '../../../components/lists/ListHeading';
+import { ListSearchField } from '../../../components/lists/ListSearchField';
 import { useSearchResults } from '../../../components/lists/useSearchResults';
 import { useFormatters } from '../../../i18n/formatters';
 import { SPACING } from '../../../theme/tokens';
@@ -37,7 +37,7 @@ export function PhraseBrowser({
   const { formatName } = useFormatters();
   const isTwoColumn = useIsTwoColumn();
   const [query, setQuery] = useState('');
-  const { matches, matchedQuery, isSearching } = useSearchResults(phraseSearch, PHRASES, query);
+  const { matches, isSearching } = useSearchResults(phraseSearch, PHRASES, query);
   const [resultFilterId, setResultFilterId] = useState(ALL_RESULTS_ID);
   const resultCategory = isTwoColumn ? findCategory(resultFilterId) : undefined;
   const results = useMemo(() => {
@@ -53,12 +53,16 @@ export function PhraseBrowser({
   }
 
   const searchField = (
-    <SearchField label={t('lists.searchBothLanguages')} query={query} onChangeQuery={changeQuery} />
+    <ListSearchField
+      label={t('lists.searchBothLanguages')}
+      query={query}
+      onChangeQuery={changeQuery}
+    />
   );
   const resultList = (
     <PhraseList
       phrases={results}
-      filterKey={`${resultFilterId}/${matchedQuery}`}
+      filterKey={`${resultFilterId}/${query}`}
       toolbar={!isTwoColumn && searchField}
       header={
         <View style={isTwoColumn && styles.detailHeader}>
@@ -80,7 +84,7 @@ export function PhraseBrowser({
       toolbar={searchField}
       phrases={matches}
       isSearching={isSearching}
-      filterKey={matchedQuery}
+      filterKey={query}
       selectedId={isSearching ? resultFilterId : category.id}
       onSelect={isSearching ? setResultFilterId : onSelectCategory}
     />
