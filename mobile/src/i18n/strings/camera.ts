@@ -67,7 +67,8 @@ export const camera = defineStrings({
     en: 'Page translation uses your edited text',
     ar: 'تعتمد ترجمة الصفحة على النص الذي عدّلته',
   },
-  recognized: { en: 'Tap a sentence to translate it', ar: 'اضغط على جملة لترجمتها' },
+  recognized: { en: 'Tap a sentence, or start here', ar: 'اضغط على أي جملة، أو ابدأ من هنا' },
+  firstSentenceHint: { en: 'Translates the first sentence', ar: 'يترجم الجملة الأولى' },
   incomplete: {
     en: 'Some text may be missing. Retake the photo closer up.',
     ar: 'قد يكون بعض النص ناقصًا. أعد التصوير من مسافة أقرب.',

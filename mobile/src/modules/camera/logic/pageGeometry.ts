@@ -22,16 +22,19 @@ export function fitImage(image: Size, viewport: Size): Size {
 
 /** Converts the outlines from image pixels to padded frames on the image displayed at `scale`. */
 export function layOutBlocks(blocks: readonly PageBlock[], scale: number): PageBlock[] {
-  return blocks.map((block) => ({
-    ...block,
-    outlines: block.outlines.map(({ centerX, centerY, width, height, angle }) => ({
+  return blocks.map((block, index) => {
+    // The sentences of a paragraph touch, so their frames would overlap with padding.
+    const isInParagraph = block.continuesParagraph || blocks.at(index + 1)?.continuesParagraph;
+    const horizontalPadding = isInParagraph ? 0 : HORIZONTAL_PADDING;
+    const outlines = block.outlines.map(({ centerX, centerY, width, height, angle }) => ({
       centerX: centerX * scale,
       centerY: centerY * scale,
-      width: (width + 2 * HORIZONTAL_PADDING * height) * scale,
+      width: (width + 2 * horizontalPadding * height) * scale,
       height: (height + 2 * VERTICAL_PADDING * height) * scale,
       angle,
-    })),
-  }));
+    }));
+    return { ...block, outlines };
+  });
 }
 
 /** Returns a negative distance for a point inside `outline`. */

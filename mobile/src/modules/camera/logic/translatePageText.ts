@@ -18,7 +18,7 @@ export interface PageTextRequest {
 
 /** `source` is the main translated language or, if `isSourceUncertain`, the best guess. */
 export interface PageTextResult extends TranslationResult {
-  /** The languages of the page, by descending amount of text. */
+  /** The translated languages by descending amount of text or, without any, the page's own. */
   languages: string[];
 }
 
@@ -30,6 +30,8 @@ interface Segment {
 interface TranslatedSegment extends Segment {
   result: TranslationResult;
 }
+
+const MIN_CERTAIN_FRACTION = 0.75;
 
 function getKnownSource(line: string, pickedSource: string | null): string {
   if (pickedSource && isWrittenInScriptOf(line, pickedSource)) return pickedSource;
@@ -50,6 +52,10 @@ function splitIntoSegments({ text, pickedSource }: PageTextRequest): Segment[] {
   return segments;
 }
 
+function getTextLength(segments: readonly Segment[]): number {
+  return segments.reduce((length, { text }) => length + text.length, 0);
+}
+
 function rankLanguages(segments: readonly TranslatedSegment[]): string[] {
   const lengths = new Map<string, number>();
   for (const { text, result } of segments) {
@@ -59,14 +65,20 @@ function rankLanguages(segments: readonly TranslatedSegment[]): string[] {
   return [...lengths].sort((a, b) => b[1] - a[1]).map(([language]) => language);
 }
 
+function findLikelyLanguages(segments: readonly TranslatedSegment[]): string[] {
+  const certainSegments = segments.filter(({ result }) => !result.isSourceUncertain);
+  const isMostlyCertain =
+    getTextLength(certainSegments) >= MIN_CERTAIN_FRACTION * getTextLength(segments);
+  // A brand name on an Arabic menu does not justify asking for the language of the page.
+  return [...rankLanguages(certainSegments), ...(isMostlyCertain ? ['en'] : [])];
+}
+
 function joinSegments(segments: readonly TranslatedSegment[], target: string): PageTextResult {
   const uncertainSegments = segments.filter(({ result }) => result.isSourceUncertain);
   const translatedSegments = segments.filter(({ result }) => isTranslated(result));
-  const languages = rankLanguages(segments);
+  const languages = rankLanguages(translatedSegments.length > 0 ? translatedSegments : segments);
   const [source = UNDETERMINED_LANGUAGE] =
-    uncertainSegments.length > 0
-      ? rankLanguages(uncertainSegments)
-      : [...rankLanguages(translatedSegments), ...languages];
+    uncertainSegments.length > 0 ? rankLanguages(uncertainSegments) : languages;
   return {
     // Each result is trimmed, so the line breaks after it come from its source.
     text: segments
@@ -114,13 +126,11 @@ export async function translatePageText(
 
   await translateSegments([...segments.keys()]);
 
-  const certainLanguages = rankLanguages(
-    translatedSegments.filter(({ result }) => !result.isSourceUncertain),
-  );
+  const likelyLanguages = findLikelyLanguages(translatedSegments);
   const resolvedIndexes: number[] = [];
   for (const [index, { text, result }] of translatedSegments.entries()) {
     if (!result.isSourceUncertain) continue;
-    const source = certainLanguages.find((code) => isWrittenInScriptOf(text, code)) ?? pickedSource;
+    const source = likelyLanguages.find((code) => isWrittenInScriptOf(text, code)) ?? pickedSource;
     if (source === null) continue;
     segments[index] = { text, source };
     resolvedIndexes.push(index);

@@ -4,11 +4,9 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, type AnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Outline } from '../../../services/TextRecognitionService';
-import type { Point } from './pageGeometry';
 import {
   centerOnPoint,
   clampTransform,
-  convertToContentPoint,
   revealRectangle,
   zoomAroundPoint,
   type ZoomLayout,
@@ -23,13 +21,16 @@ export interface Zoom {
   /** For the content, which the viewport centres. */
   contentStyle: AnimatedStyle<ViewStyle>;
   isZoomed: boolean;
+  getTransform(): ZoomTransform;
   /** Zooms in on `outline`, or out to the whole content. */
   toggleZoom(outline: Outline): void;
+  /** Pans only if `outline` is out of view. */
   revealOutline(outline: Outline): void;
+  centerOutlineVertically(outline: Outline): void;
 }
 
-/** Pinch to zoom and drag to pan. `onTap` receives a point on the content, and the scale. */
-export function useZoom(layout: ZoomLayout, onTap: (point: Point, scale: number) => void): Zoom {
+/** Pinch to zoom and drag to pan. */
+export function useZoom(layout: ZoomLayout): Zoom {
   const transform = useSharedValue<ZoomTransform>({ scale: 1, x: 0, y: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
 
@@ -57,19 +58,18 @@ export function useZoom(layout: ZoomLayout, onTap: (point: Point, scale: number)
       transform.set({ scale, x: x + changeX, y: y + changeY });
     });
 
-  const tap = Gesture.Tap().onStart(({ x, y }) => {
-    const currentTransform = getTransform();
-    const point = convertToContentPoint({ x, y }, currentTransform, layout);
-    scheduleOnRN(onTap, point, currentTransform.scale);
-  });
-
   return {
-    gesture: Gesture.Race(Gesture.Simultaneous(pinch, pan), tap),
+    gesture: Gesture.Simultaneous(pinch, pan),
     contentStyle,
     isZoomed,
+    getTransform,
     toggleZoom({ centerX: x, centerY: y }) {
       transform.set(centerOnPoint({ x, y }, isZoomed ? 1 : BUTTON_ZOOM, layout.content));
       setIsZoomed(!isZoomed);
+    },
+    centerOutlineVertically({ centerY }) {
+      const { scale, x } = getTransform();
+      transform.set({ ...centerOnPoint({ x: 0, y: centerY }, scale, layout.content), x });
     },
     revealOutline(outline) {
       const center = { x: outline.centerX, y: outline.centerY };

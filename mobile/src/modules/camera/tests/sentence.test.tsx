@@ -40,6 +40,24 @@ test('any line of a sentence selects all of it', async () => {
   expect(screen.getByText(`[en] ${KABSA}`)).toBeOnTheScreen();
 });
 
+test("a screen reader's activation selects a frame", async () => {
+  await reviewPhoto();
+
+  fireEvent(screen.getByRole('button', { name: KABSA }), 'accessibilityAction');
+  await advanceTime(0);
+
+  expect(screen.getByText(`[en] ${KABSA}`)).toBeOnTheScreen();
+});
+
+test('the sentences can be stepped through without tapping a frame', async () => {
+  await reviewPhoto();
+
+  await pressControl('Tap a sentence, or start here');
+  await pressControl('Next sentence');
+
+  expect(screen.getByText(`[en] ${KABSA}`)).toBeOnTheScreen();
+});
+
 test('the translation is announced', async () => {
   await reviewPhoto();
 

@@ -65,6 +65,12 @@ test('is uncertain if no other line shares the script of an uncertain one', asyn
   expect(result).toMatchObject({ isSourceUncertain: true, source: 'sq' });
 });
 
+test('takes a little uncertain Latin text on an Arabic page for English', async () => {
+  const result = await translatePage('سلطة فتوش بدبس الرمان والخبز المحمص\nFattoush', 'de');
+
+  expect(result).toMatchObject({ isSourceUncertain: false, languages: ['ar', 'en'] });
+});
+
 test('a picked source applies only to the lines in its script', async () => {
   const result = await translatePage('مخرج\nUscita', 'de', 'it');
 

@@ -54,7 +54,7 @@ export function PageActions({ page, onAction, children }: PageActionsProps): Rea
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 0 },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, minHeight: TOUCH_TARGET_SIZE },
 });

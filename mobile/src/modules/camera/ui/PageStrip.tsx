@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, Image, StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
@@ -24,14 +24,17 @@ interface PageStripProps {
 export function PageStrip({ selectedPageId, isDisabled, onSelect }: PageStripProps): ReactNode {
   const styles = useStyles();
   const listRef = useRef<FlatList<ScanPage>>(null);
+  const [listWidth, setListWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
   const pages = useScan((state) => state.pages);
   const selectedIndex = pages.findIndex(({ id }) => id === selectedPageId);
   const visibleIndex = selectedIndex >= 0 ? selectedIndex : pages.length - 1;
 
-  function scrollToVisibleIndex(): void {
-    if (visibleIndex >= 0)
-      listRef.current?.scrollToIndex({ index: visibleIndex, viewPosition: 0.5 });
-  }
+  // A right-to-left list can compute an offset only once it knows both widths.
+  useEffect(() => {
+    if (visibleIndex < 0 || listWidth === 0 || contentWidth === 0) return;
+    listRef.current?.scrollToIndex({ index: visibleIndex, viewPosition: 0.5 });
+  }, [visibleIndex, listWidth, contentWidth]);
 
   return (
     <FlatList
@@ -40,7 +43,8 @@ export function PageStrip({ selectedPageId, isDisabled, onSelect }: PageStripPro
       data={pages}
       initialNumToRender={MAX_PAGE_COUNT}
       getItemLayout={(_, index) => ({ index, length: ITEM_WIDTH, offset: index * ITEM_WIDTH })}
-      onContentSizeChange={scrollToVisibleIndex}
+      onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width)}
+      onContentSizeChange={(width) => setContentWidth(width)}
       showsHorizontalScrollIndicator={false}
       style={styles.list}
       contentContainerStyle={styles.content}

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, View } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { TextSkeleton } from '../../../components/feedback/TextSkeleton';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { CopyButton } from '../../../components/translation/CopyButton';
+import type { PageBlock } from '../../../services/TextRecognitionService';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import { getBlocks, getPageText } from '../logic/scanState';
@@ -17,6 +18,13 @@ export function PageTextPane({ page, selectedBlock, onSelect }: PageSelectionPro
   const styles = useStyles();
   const text = getPageText(page);
   const isEdited = page.editedText !== null;
+  const listRef = useRef<FlatList<PageBlock>>(null);
+
+  useEffect(() => {
+    if (selectedBlock)
+      listRef.current?.scrollToItem({ item: selectedBlock, viewOffset: 2 * TOUCH_TARGET_SIZE });
+  }, [selectedBlock]);
+
   return (
     <View style={styles.pane}>
       <View style={styles.header}>
@@ -33,6 +41,10 @@ export function PageTextPane({ page, selectedBlock, onSelect }: PageSelectionPro
         </ScrollView>
       ) : (
         <FlatList
+          ref={listRef}
+          onScrollToIndexFailed={({ index, averageItemLength }) =>
+            listRef.current?.scrollToOffset({ offset: index * averageItemLength })
+          }
           data={getBlocks(page)}
           initialNumToRender={20}
           contentContainerStyle={styles.list}

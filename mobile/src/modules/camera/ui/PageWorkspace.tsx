@@ -69,7 +69,7 @@ export function PageWorkspace({ page }: { page: ScanPage }): ReactNode {
               />
             )}
             <PageActions page={page} onAction={setAction}>
-              {!selectedBlock && <PageNotices page={page} />}
+              {!selectedBlock && <PageNotices page={page} onSelect={selectBlock} />}
             </PageActions>
           </>
         )}

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Touchable } from '../../../components/controls/Touchable';
 import { useServices } from '../../../services/ServicesContext';
@@ -30,12 +30,14 @@ export function SentenceFrames({
 }: SentenceFramesProps): ReactNode {
   const { DirectionView } = useServices().layoutDirection;
   return (
-    <DirectionView direction="ltr" style={StyleSheet.absoluteFill}>
-      <Svg aria-hidden width="100%" height="100%" style={styles.drawing}>
-        {blocks.map((block) => (
-          <BlockFrames key={block.id} block={block} isSelected={block.id === selectedBlockId} />
-        ))}
-      </Svg>
+    <DirectionView direction="ltr" style={styles.layer}>
+      <View aria-hidden style={styles.drawing}>
+        <Svg width="100%" height="100%">
+          {blocks.map((block) => (
+            <BlockFrames key={block.id} block={block} isSelected={block.id === selectedBlockId} />
+          ))}
+        </Svg>
+      </View>
       {blocks.map((block) => (
         <BlockButtons
           key={block.id}
@@ -73,7 +75,10 @@ const BlockFrames = memo(function BlockFrames({ block, isSelected }: BlockProps)
   });
 });
 
-/** Every line of a sentence selects it. A screen reader reaches the sentence by its first line. */
+/**
+ * Every line of a sentence selects it, and a screen reader reaches it by its first line. Frames are
+ * as small as the print, so a keyboard uses the full-size buttons that step through the sentences.
+ */
 const BlockButtons = memo(function BlockButtons({
   block,
   isSelected,
@@ -88,7 +93,10 @@ const BlockButtons = memo(function BlockButtons({
       accessibilityLanguage={block.lang ?? undefined}
       accessibilityState={{ selected: isSelected }}
       aria-hidden={index > 0}
-      tabIndex={index > 0 ? -1 : 0}
+      tabIndex={-1}
+      // Android removes the click handler of a view that is out of the tab order.
+      accessibilityActions={[{ name: 'activate' }]}
+      onAccessibilityAction={() => onSelect(block.id)}
       onPress={() => onSelect(block.id)}
       style={{
         position: 'absolute',
@@ -103,5 +111,6 @@ const BlockButtons = memo(function BlockButtons({
 });
 
 const styles = StyleSheet.create({
-  drawing: { position: 'absolute', pointerEvents: 'none' },
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  drawing: { flex: 1, pointerEvents: 'none' },
 });

@@ -66,7 +66,7 @@ export function SentenceTranslation({
         </View>
         <CopyButton label={t('camera.copySentence')} text={text} />
       </View>
-      <Divider />
+      {!response?.isSourceUncertain && <Divider />}
       {request.kind === 'translating' && <TextSkeleton label={t('result.translating')} />}
       {request.kind === 'failed' && (
         <View style={styles.failure}>
