@@ -67,8 +67,8 @@ export class StubSpeechRecognition implements SpeechRecognitionService {
       outcome: new Promise((resolve) => {
         resolveOutcome = resolve;
       }),
-      // A device answers in a later task, after the press has been rendered.
-      stop: () => void setTimeout(() => endSession(words.length)),
+      // A device answers only after the press has been painted.
+      stop: () => void requestAnimationFrame(() => setTimeout(() => endSession(words.length))),
       abort: () => endSession(heardWordCount),
     };
   }

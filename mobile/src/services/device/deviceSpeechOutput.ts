@@ -37,15 +37,20 @@ export function createDeviceSpeechOutput(locale: LocaleService): SpeechOutputSer
     },
 
     async speakText(text, { language, rate }) {
-      activePlayback?.abort();
+      const previousPlayback = activePlayback;
       const playback = new AbortController();
       activePlayback = playback;
-      await Speech.stop();
+      // Otherwise nothing is awaited, so the speech starts before the caller's next render.
+      if (previousPlayback) {
+        previousPlayback.abort();
+        await Speech.stop();
+      }
       for (const utterance of splitAtWords(text, MAX_UTTERANCE_LENGTH)) {
-        if (playback.signal.aborted) return;
+        if (playback.signal.aborted) break;
         selectPlaybackAudioSession();
         await speakUtterance(utterance, { language: getVoiceLocale(language), rate }, playback);
       }
+      if (activePlayback === playback) activePlayback = null;
     },
 
     async stopSpeech() {

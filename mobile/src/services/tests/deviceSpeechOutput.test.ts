@@ -91,6 +91,16 @@ test('of two texts requested together, only the second is spoken', async () => {
   expect(await finishUtterances()).toEqual(['Two']);
 });
 
+test('speech starts synchronously once the previous text has ended', async () => {
+  const output = createOutput();
+  void output.speakText('One', ENGLISH);
+  await finishUtterances();
+
+  void output.speakText('Two', ENGLISH);
+
+  expect(queue).toMatchObject([{ text: 'Two' }]);
+});
+
 test('an error of the engine rejects', async () => {
   const speech = createOutput().speakText('Hello', ENGLISH);
   await flushPromises();

@@ -1,11 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useStore } from 'zustand';
 import { useOnEnter } from '../../../components/layout/useOnEnter';
 import { useOnLeave } from '../../../components/layout/useOnLeave';
 import { useServices } from '../../../services/ServicesContext';
-import { useReportUnsavedWork, useStores } from '../../../state/storeHooks';
+import { useStores } from '../../../state/storeHooks';
 import { ConversationController } from './ConversationController';
 
 /** Creates the screen's controller and connects it to navigation and the app's state. */
@@ -13,9 +12,7 @@ export function useConversationController(): ConversationController {
   const stores = useStores();
   const { createId } = useServices();
   const [controller] = useState(() => new ConversationController(stores, createId));
-  const hasTurns = useStore(controller.store, ({ turns }) => turns.length > 0);
 
-  useReportUnsavedWork('conversation', hasTurns);
   useOnEnter(useCallback(() => void stores.recognition.refreshSupport(), [stores]));
   useOnLeave(useCallback(() => controller.stopSpeech(), [controller]));
   useEffect(() => () => controller.clearTurns(), [controller]);

@@ -6,7 +6,12 @@ import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
 import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
 import { LargeTextButton } from '../../../components/translation/LargeTextButton';
-import { usePlayHaptic, useSetting, useUpdateSettings } from '../../../state/storeHooks';
+import {
+  usePlayHaptic,
+  useReportUnsavedWork,
+  useSetting,
+  useUpdateSettings,
+} from '../../../state/storeHooks';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { SPACING } from '../../../theme/tokens';
 import type { ConversationController } from '../logic/ConversationController';
@@ -74,6 +79,7 @@ function ClearButton({ controller }: ControllerProps): ReactNode {
   const { t } = useTranslation();
   const isEmpty = useStore(controller.store, ({ turns }) => turns.length === 0);
   const [isConfirming, setIsConfirming] = useState(false);
+  useReportUnsavedWork('conversation', !isEmpty);
 
   function clearConversation(): void {
     setIsConfirming(false);
