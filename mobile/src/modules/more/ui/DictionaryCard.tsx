@@ -1,33 +1,23 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Card } from '../../../components/layout/Card';
 import { Badge } from '../../../components/details/Badge';
 import { AppText } from '../../../components/text/AppText';
 import { SPACING } from '../../../theme/tokens';
-import { useIsTwoColumn } from '../../../theme/useIsTwoColumn';
 import { LetterTiles } from './LetterTiles';
-
-const MAX_TILE_SIZE = 128;
 
 interface DictionaryCardProps {
   /** Puts the illustration above the text instead of beside it. */
   isStacked: boolean;
+  tileSize: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function DictionaryCard({ isStacked, style }: DictionaryCardProps): ReactNode {
+export function DictionaryCard({ isStacked, tileSize, style }: DictionaryCardProps): ReactNode {
   const { t } = useTranslation();
-  const isTwoColumn = useIsTwoColumn();
-  const { height } = useWindowDimensions();
   return (
     <Touchable
       label={t('titles.dictionary')}
@@ -45,7 +35,7 @@ export function DictionaryCard({ isStacked, style }: DictionaryCardProps): React
           </AppText>
           <Badge icon="cloud-offline-outline" label={t('more.worksOffline')} style={styles.badge} />
         </View>
-        <LetterTiles tileSize={isTwoColumn ? Math.min(height / 6, MAX_TILE_SIZE) : 56} />
+        <LetterTiles tileSize={tileSize} />
       </Card>
     </Touchable>
   );

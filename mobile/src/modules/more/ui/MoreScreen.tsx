@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { NavigationRow } from '../../../components/layout/NavigationRow';
 import { RowGroup } from '../../../components/layout/RowGroup';
 import { Screen } from '../../../components/layout/Screen';
@@ -14,10 +14,14 @@ import { useIsTwoColumn } from '../../../theme/useIsTwoColumn';
 import { CollectionCard } from './CollectionCard';
 import { DictionaryCard } from './DictionaryCard';
 
+/** A phone in landscape also has two columns, but no room for stacked cards. */
+const MIN_TABLET_HEIGHT = 600;
+
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const isTwoColumn = useIsTwoColumn();
-  const isStacked = useHasLargeFont() || isTwoColumn;
+  const isTablet = useWindowDimensions().height >= MIN_TABLET_HEIGHT && isTwoColumn;
+  const isStacked = useHasLargeFont() || isTablet;
   const entryCount = useHistory(({ entries }) => entries.length);
   const { findEntry } = useStores().history.getState();
   const favouriteCount = useFavourites(
@@ -28,7 +32,11 @@ export function MoreScreen(): ReactNode {
     <Screen title={t('titles.more')}>
       <ScrollView contentContainerStyle={[styles.content, isTwoColumn && styles.wideContent]}>
         <View style={[styles.group, isTwoColumn && styles.row]}>
-          <DictionaryCard isStacked={isStacked} style={isTwoColumn && styles.cell} />
+          <DictionaryCard
+            isStacked={isStacked}
+            tileSize={isTablet ? 128 : 56}
+            style={isTwoColumn && styles.cell}
+          />
           <View style={[styles.group, isTwoColumn && styles.cell]}>
             <View style={[styles.group, styles.growing, !isStacked && styles.row]}>
               <CollectionCard

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressBackButton } from '../../../../tests/support/backButton';
 import { setWindowSize, WINDOW_SIZES } from '../../../../tests/support/device';
 import { pressControl, renderApp } from '../../../../tests/support/renderApp';
 
@@ -49,6 +50,16 @@ test('after the window narrows, the selected page stays open until Back', async 
   expect(screen.getByText(LICENCES_HEADING)).toBeOnTheScreen();
 
   await pressControl('Back');
+  expect(screen.getByText('Theme')).toBeOnTheScreen();
+});
+
+test("after the window narrows, Android's back button leads from the page to Settings", async () => {
+  await renderApp({ url, windowSize: WINDOW_SIZES.tablet });
+  await pressControl('Credits and licences');
+  setWindowSize(WINDOW_SIZES.phone);
+
+  await pressBackButton();
+
   expect(screen.getByText('Theme')).toBeOnTheScreen();
 });
 
