@@ -151,6 +151,16 @@ test('Add page turns a single photo into a scan and keeps its edits', async () =
   expect(screen.getByDisplayValue('نص معدل')).toBeOnTheScreen();
 });
 
+test('changing the interface language warns that the scan would be lost', async () => {
+  await scanPages(createArabicPages(1));
+  await pressControl('More', 'tab');
+  await pressControl('Settings');
+
+  await pressControl('العربية', 'radio');
+
+  expect(screen.getByText(/The pages you scanned/)).toBeOnTheScreen();
+});
+
 test('a link to Page Review without a scan opens Camera', async () => {
   const { getPathname } = await renderApp({ url: '/page-review' });
 

@@ -41,7 +41,7 @@ export function PageWorkspace({ page }: { page: ScanPage }): ReactNode {
   return (
     <View style={[styles.panes, isSideBySide && styles.row]}>
       <ThemeContext value={THEMES.dark}>
-        <View style={styles.photoPane}>
+        <View style={[styles.photoPane, styles.darkBackground]}>
           <PageViewer
             key={page.id}
             page={page}
@@ -54,6 +54,7 @@ export function PageWorkspace({ page }: { page: ScanPage }): ReactNode {
       <View
         style={[
           isSideBySide ? styles.sidePane : styles.bottomPane,
+          !hasRoomForActions && styles.darkBackground,
           !selectedBlock && { paddingBottom: bottomInset },
         ]}
       >
@@ -85,7 +86,8 @@ export function PageWorkspace({ page }: { page: ScanPage }): ReactNode {
 const styles = StyleSheet.create({
   panes: { flex: 1 },
   row: { flexDirection: 'row' },
-  photoPane: { flex: 1, backgroundColor: THEMES.dark.colors.navigationBarBackground },
+  photoPane: { flex: 1 },
+  darkBackground: { backgroundColor: THEMES.dark.colors.navigationBarBackground },
   bottomPane: { maxHeight: '64%' },
   sidePane: { width: '40%', minWidth: 340 },
 });
