@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/formatters';
@@ -16,7 +16,7 @@ interface RemoteRecognitionSheetProps {
 }
 
 /** Asks before the system's speech service receives audio for the first time. */
-export function RemoteRecognitionSheet({
+export const RemoteRecognitionSheet = memo(function RemoteRecognitionSheet({
   language,
   ...sheetProps
 }: RemoteRecognitionSheetProps): ReactNode {
@@ -45,7 +45,7 @@ export function RemoteRecognitionSheet({
       </ScrollView>
     </BottomSheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: SPACING.sm },

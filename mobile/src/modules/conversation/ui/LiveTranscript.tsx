@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInterfaceLanguage } from '../../../i18n/InterfaceLanguageProvider';
 import { useRecognition } from '../../../state/recognition/useRecognition';
@@ -9,7 +9,8 @@ import { Bubble } from './Bubble';
 /** What `speaker` has said so far, as the half of `side` shows it. */
 export function LiveTranscript({ side, speaker }: { side: Side; speaker: Side }): ReactNode {
   const { t } = useTranslation();
-  const text = useRecognition((state) => state.transcript);
+  // Deferred like the list of turns, so that the text stays until its turn replaces it.
+  const text = useDeferredValue(useRecognition((state) => state.transcript));
   const language = useSetting('conversationLanguages')[speaker];
   const transcript = text === '' ? null : { text, language };
   const isOwn = side === speaker;

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useStore } from 'zustand';
@@ -23,8 +23,11 @@ export function TurnList(sideProps: SideProps): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const turnAtLastExpansion = useRef<ConversationTurn>(undefined);
   const [visibleCount, setVisibleCount] = useState(TURNS_PER_PAGE);
-  const turns = useStore(sideProps.controller.store, (state) => state.turns);
-  const speaker = useRecognition((state) => SIDES.find((side) => isTranscribing(state, side)));
+  // Deferred, so that rendering a new turn does not hold up its translation and speech.
+  const turns = useDeferredValue(useStore(sideProps.controller.store, (state) => state.turns));
+  const speaker = useDeferredValue(
+    useRecognition((state) => SIDES.find((side) => isTranscribing(state, side))),
+  );
   const notice = useSideNotice(sideProps);
   const latestTurn = turns.at(-1);
   const footer = speaker ? (
