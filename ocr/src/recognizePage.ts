@@ -1,5 +1,6 @@
 import { convertBoxToFrame } from './geometry';
 import { findIsolatedNumbers } from './numbers/findIsolatedNumbers';
+import { markMissingAmounts } from './numbers/markMissingAmounts';
 import { readNumbers } from './numbers/readNumbers';
 import { detectOrientedLines } from './recognition/detectOrientedLines';
 import { joinWords } from './recognition/joinWords';
@@ -7,7 +8,6 @@ import { readLines, type LineReading } from './recognition/readLines';
 import type { PageContext } from './recognition/readWords';
 import { restoreCommas } from './recognition/restoreCommas';
 import { selectLines } from './recognition/selectLines';
-import { splitAtGutters } from './recognition/splitAtGutters';
 import type { TesseractEngine } from './recognition/tesseractEngine';
 import { TimeBudget } from './recognition/TimeBudget';
 import { isArabicWord } from './recognition/words';
@@ -15,14 +15,14 @@ import type { ColorImage, RecognizedPage, TextLine } from './types';
 
 function readPage(context: PageContext): LineReading[] {
   const candidates = detectOrientedLines(context);
-  const textLines = splitAtGutters(selectLines(readLines(context, candidates)));
+  const textLines = selectLines(readLines(context, candidates));
   if (textLines.length === 0) return [];
   const isArabicPage = textLines.some(({ words }) => words.some(isArabicWord));
   const numberLines = findIsolatedNumbers(context, candidates, textLines, isArabicPage);
-  return textLines
+  const finalLines = textLines
     .map((line) => restoreCommas(context, readNumbers(context, line, isArabicPage)))
-    .filter(({ words }) => words.length > 0)
-    .concat(numberLines);
+    .filter(({ words }) => words.length > 0);
+  return markMissingAmounts([...finalLines, ...numberLines]);
 }
 
 function createTextLine({ words, box }: LineReading): TextLine {

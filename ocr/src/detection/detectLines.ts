@@ -18,13 +18,15 @@ import {
 import { downscaleImage, upscaleImage } from '../image/transformImage';
 import type { ColorImage, GrayImage } from '../types';
 import { computeLocalContrast } from './computeLocalContrast';
-import { findComponents } from './findComponents';
+import { findComponents, type Component } from './findComponents';
 import { groupFragments, type Fragment } from './groupFragments';
 import { growLines } from './growLines';
 import { getInkDifference, measureInkContrast, type InkContrast } from './inkContrast';
 import { measureClutter } from './measureClutter';
+import { removeLeaders } from './removeLeaders';
 import { estimateSlant } from './runs';
 import { SpatialIndex } from './SpatialIndex';
+import { splitAtGutters } from './splitAtGutters';
 import { splitStackedLines } from './splitStackedLines';
 
 /** An area that may be one line of text. Candidates of different passes overlap. */
@@ -54,13 +56,25 @@ const CHROMA_PASS: DetectionPass = {
   minHeight: 9,
   splitsLines: false,
 };
+const BODY_TEXT_PASS: DetectionPass = {
+  pixelSize: 1,
+  deviationFactor: 0.45,
+  minHeight: 9,
+  splitsLines: false,
+};
+const HEADING_PASS: DetectionPass = {
+  pixelSize: 4,
+  deviationFactor: 0.5,
+  minHeight: 14,
+  splitsLines: false,
+};
 const PASSES_BY_CHANNEL = new Map<Channel, DetectionPass[]>([
   [
     LUMINANCE,
     [
-      { pixelSize: 1, deviationFactor: 0.45, minHeight: 9, splitsLines: false },
+      BODY_TEXT_PASS,
       { pixelSize: 2, deviationFactor: 0.85, minHeight: 12, splitsLines: true },
-      { pixelSize: 4, deviationFactor: 0.5, minHeight: 14, splitsLines: false },
+      HEADING_PASS,
       { pixelSize: 1, deviationFactor: 1.1, minHeight: 9, splitsLines: true },
       { pixelSize: 0.5, deviationFactor: 0.6, minHeight: 14, splitsLines: true },
     ],
@@ -91,6 +105,15 @@ function getPriority({ box, contrast }: Fragment, clutter: number): number {
   return (contrast * aspectRatio) / (clutter + MAX_CLEAN_CLUTTER);
 }
 
+function buildLines(components: readonly Component[], pass: DetectionPass): Fragment[] {
+  const fragments = groupFragments(removeLeaders(components));
+  const lines = growLines(pass.splitsLines ? fragments.flatMap(splitStackedLines) : fragments);
+  return splitAtGutters(lines, components).filter(
+    ({ box, pixelCount }) =>
+      getHeight(box) >= pass.minHeight && pixelCount >= MIN_FILL_RATIO * getArea(box),
+  );
+}
+
 function runPass(
   image: ColorImage,
   channel: Channel,
@@ -100,13 +123,7 @@ function runPass(
   const passImage = resizeImage(channelImage, pass.pixelSize);
   const contrast = computeLocalContrast(passImage, pass.deviationFactor);
   return [false, true].flatMap((isLight) => {
-    const fragments = groupFragments(findComponents(passImage, contrast, isLight));
-    const lines = growLines(
-      pass.splitsLines ? fragments.flatMap(splitStackedLines) : fragments,
-    ).filter(
-      ({ box, pixelCount }) =>
-        getHeight(box) >= pass.minHeight && pixelCount >= MIN_FILL_RATIO * getArea(box),
-    );
+    const lines = buildLines(findComponents(passImage, contrast, isLight), pass);
     return lines.flatMap((line) => {
       const clutter = measureClutter(passImage, line.box, isLight);
       const priority = getPriority(line, clutter);
@@ -149,4 +166,12 @@ export function detectLines(image: ColorImage, isExpired: () => boolean): LineCa
       .flatMap((pass) => (isExpired() ? [] : runPass(image, channel, channelImage, pass)));
   });
   return removeDuplicates(candidates).sort((a, b) => b.priority - a.priority);
+}
+
+/** A faster subset of `detectLines` that suffices to tell the orientation of the text. */
+export function detectProminentLines(image: ColorImage): LineCandidate[] {
+  const luminance = stretchContrast(extractChannel(image, LUMINANCE));
+  return [BODY_TEXT_PASS, HEADING_PASS]
+    .flatMap((pass) => runPass(image, LUMINANCE, luminance, pass))
+    .sort((a, b) => b.priority - a.priority);
 }

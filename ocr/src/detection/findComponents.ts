@@ -70,7 +70,7 @@ function createComponent(runs: Run[], { width, data }: GrayImage, contrast: Int1
 }
 
 /** Returns the ratio of the component's principal axes. */
-function measureElongation({ runs, pixelCount }: Component): number {
+export function measureElongation({ runs, pixelCount }: Component): number {
   let [meanX, meanY, meanXX, meanYY, meanXY] = [0, 0, 0, 0, 0];
   for (const { y, left, right } of runs) {
     const x = (left + right) / 2;

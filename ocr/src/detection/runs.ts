@@ -16,7 +16,7 @@ interface AngleSearch {
 const DEGREE = Math.PI / 180;
 const COARSE_SEARCH: AngleSearch = { range: 27 * DEGREE, step: 1.5 * DEGREE };
 const FINE_SEARCH: AngleSearch = { range: 1.2 * DEGREE, step: 0.2 * DEGREE };
-const MAX_SAMPLE_COUNT = 2000;
+const MAX_SAMPLE_COUNT = 1000;
 /** A power of two above any line's size, so that rows can wrap around in the profile. */
 const PROFILE_LENGTH = 2048;
 

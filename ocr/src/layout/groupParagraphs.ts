@@ -1,9 +1,10 @@
 import { splitSentences } from '@mafhoom/common/text/splitSentences';
 
 import { getCenter, getHeightRatio, getWidth } from '../geometry';
+import { isPrice } from '../prices';
 import { getQuantile } from '../statistics';
 import type { Region } from './groupRegions';
-import { isPrice, type Row } from './groupRows';
+import type { Row } from './groupRows';
 
 /** Median words per line from which a region is prose, without and with sentence punctuation. */
 const MIN_PROSE_WORD_COUNT = 5;

@@ -1,7 +1,5 @@
 import type { TextDirection } from '@mafhoom/common/languages';
-import { hasLetter } from '@mafhoom/common/text/scripts';
 
-import { UNREAD_NUMBER } from '../constants';
 import {
   getCenter,
   getHeight,
@@ -10,6 +8,7 @@ import {
   uniteBoxes,
   type Box,
 } from '../geometry';
+import { isPrice } from '../prices';
 import { findMaxBy } from '../statistics';
 import type { PositionedLine } from './positionLines';
 
@@ -20,17 +19,10 @@ export interface Row {
   box: Box;
 }
 
-const CURRENCY_PATTERN =
-  /ريال|درهم|دراهم|دينار|دنانير|جني[هة]|لير[ةه]|دولار|يورو|شيكل|فلس|قرش|(?<!\p{L})(?:[رجدل]\.? ?[سمإاكقعبلتج]?|SAR|SR|AED|DHS?|EGP|L\.?E|QA?R|KW?D|BH?D|OMR|JO?D|MAD|USD|EUR|GBP|TL)(?!\p{L})|[円元원]/giu;
 /** Fraction of the smaller height by which a price and its item overlap vertically. */
 const MIN_ROW_OVERLAP = 0.25;
 /** A vertical offset counts this many times more than a horizontal gap of the same size. */
 const VERTICAL_OFFSET_WEIGHT = 10;
-
-export function isPrice(text: string): boolean {
-  const hasNumber = /\p{Nd}/u.test(text) || text.includes(UNREAD_NUMBER);
-  return hasNumber && !hasLetter(text.replace(CURRENCY_PATTERN, ''));
-}
 
 function isOnSameRow(first: Box, second: Box): boolean {
   const minHeight = Math.min(getHeight(first), getHeight(second));

@@ -8,11 +8,12 @@ import {
   getVerticalOverlap,
   getWidth,
 } from '../geometry';
+import { hasNumber } from '../prices';
 import { joinWords } from '../recognition/joinWords';
 import type { LineReading } from '../recognition/readLines';
-import { readWords, type PageContext } from '../recognition/readWords';
+import { readDefaultWords, type PageContext } from '../recognition/readWords';
 import { areOverlapping } from '../recognition/selectLines';
-import { countDigits, type Word } from '../recognition/words';
+import { countDigits, createNumberWord, getMeanScore, type Word } from '../recognition/words';
 import { getWeightedMedian } from '../statistics';
 import { readNumbers } from './readNumbers';
 
@@ -24,23 +25,21 @@ const MAX_INK_DIFFERENCE = 0.5;
 /** Away from any row of text, only candidates of this priority and height are read. */
 const MIN_STANDALONE_PRIORITY = 600;
 const MIN_STANDALONE_HEIGHT = 12;
+const MIN_WESTERN_NUMBER_SCORE = 90;
 /** Bars and dots resemble these digits. */
 const AMBIGUOUS_DIGITS = /[01٠١]/g;
 /** A column of prices has at least this many numbers. */
 const MIN_COLUMN_NUMBER_COUNT = 2;
 
-function hasNumber({ words }: LineReading): boolean {
-  return words.some(({ text }) => countDigits(text) > 0 || text.includes(UNREAD_NUMBER));
-}
-
-function findRowLines(
-  { box }: LineCandidate,
+function isOnTextRow(
+  { box, ink }: LineCandidate,
   lines: readonly LineReading[],
   pageAngle: number,
-): LineReading[] {
-  return lines.filter((line) => {
+): boolean {
+  return lines.some((line) => {
     const relativeHeight = getHeight(box) / getHeight(line.box);
     return (
+      getInkDifference(ink, line.ink) < MAX_INK_DIFFERENCE &&
       relativeHeight >= MIN_RELATIVE_HEIGHT &&
       relativeHeight <= MAX_RELATIVE_HEIGHT &&
       getVerticalOverlap(alignBox(line.box, pageAngle), alignBox(box, pageAngle)) > 0
@@ -49,28 +48,41 @@ function findRowLines(
 }
 
 /** True if `reading` is a number even without other numbers above or below it. */
-function isEvidentNumber(reading: LineReading, rowLines: readonly LineReading[]): boolean {
+function isEvidentNumber(reading: LineReading, isOnRow: boolean): boolean {
   const text = joinWords(reading.words);
-  const matchesRow = rowLines.some(
-    ({ ink }) => getInkDifference(ink, reading.ink) < MAX_INK_DIFFERENCE,
-  );
   const hasSeveralDigits = countDigits(text) > 1;
   const hasDistinctDigit = countDigits(text.replace(AMBIGUOUS_DIGITS, '')) > 0;
-  return [matchesRow, hasSeveralDigits, hasDistinctDigit].filter(Boolean).length >= 2;
+  return [isOnRow, hasSeveralDigits, hasDistinctDigit].filter(Boolean).length >= 2;
+}
+
+/** `eng` is the better reader of Western digits, also on an Arabic page. */
+function readShortText(
+  context: PageContext,
+  candidate: LineCandidate,
+  isArabicPage: boolean,
+): Word[] {
+  const words = readDefaultWords(context, candidate, 'eng');
+  const isWesternNumber =
+    hasNumber(joinWords(words)) && getMeanScore(words) >= MIN_WESTERN_NUMBER_SCORE;
+  return isArabicPage && !isWesternNumber ? readDefaultWords(context, candidate, 'ara') : words;
 }
 
 function markAsUnread(reading: LineReading): LineReading {
   const { left, right } = reading.box;
-  const word: Word = {
-    text: UNREAD_NUMBER,
-    left,
-    right,
-    model: 'ara',
-    letterCount: 0,
-    confidence: 0,
-    score: 0,
-  };
-  return { ...reading, words: [word] };
+  return { ...reading, words: [createNumberWord(UNREAD_NUMBER, left, right)] };
+}
+
+/** Among Arabic-Indic numbers, 1, 0 and 9 are more likely a misread ١, ٥ and ٩. */
+function markLookalikesAsUnread(numbers: LineReading[]): LineReading[] {
+  const texts = numbers.map(({ words }) => joinWords(words));
+  if (
+    texts.filter((text) => /[٠-٩]/.test(text)).length <=
+    texts.filter((text) => /\d/.test(text)).length
+  )
+    return numbers;
+  return numbers.map((number, index) =>
+    /^[019.]+$/.test(texts[index]) ? markAsUnread(number) : number,
+  );
 }
 
 /**
@@ -86,8 +98,7 @@ export function findIsolatedNumbers(
   const pageAngle = getWeightedMedian(
     lines.map(({ box }) => ({ value: box.angle, weight: getWidth(box) })),
   );
-  const isOnRow = (candidate: LineCandidate): boolean =>
-    findRowLines(candidate, lines, pageAngle).length > 0;
+  const isOnRow = (candidate: LineCandidate): boolean => isOnTextRow(candidate, lines, pageAngle);
   const numbers: LineReading[] = [];
   const otherMarks: LineReading[] = [];
   for (const candidate of candidates) {
@@ -98,19 +109,17 @@ export function findIsolatedNumbers(
     if (!isProminent && !isOnRow(candidate)) continue;
     if ([...lines, ...numbers].some((line) => areOverlapping(line.box, box))) continue;
     if (context.budget.checkExpired()) break;
-    const words = readWords(context, candidate, isArabicPage ? 'ara' : 'eng');
+    const words = readShortText(context, candidate, isArabicPage);
     const reading = readNumbers(context, { ...candidate, words }, isArabicPage);
-    (hasNumber(reading) ? numbers : otherMarks).push(reading);
+    (hasNumber(joinWords(reading.words)) ? numbers : otherMarks).push(reading);
   }
 
-  const results = numbers.filter((number) =>
-    isEvidentNumber(number, findRowLines(number, lines, pageAngle)),
-  );
+  const results = numbers.filter((number) => isEvidentNumber(number, isOnRow(number)));
   const prices = numbers.filter(isOnRow);
   const isInPriceColumn = (reading: LineReading): boolean =>
     prices.filter(
       (price) =>
-        price !== reading &&
+        getVerticalOverlap(alignBox(price.box, pageAngle), alignBox(reading.box, pageAngle)) < 0 &&
         getInkDifference(price.ink, reading.ink) < MAX_INK_DIFFERENCE &&
         getHorizontalOverlap(alignBox(price.box, pageAngle), alignBox(reading.box, pageAngle)) > 0,
     ).length >= MIN_COLUMN_NUMBER_COUNT;
@@ -118,5 +127,5 @@ export function findIsolatedNumbers(
     const isNew = !results.some(({ box }) => areOverlapping(box, reading.box));
     if (isNew && isOnRow(reading) && isInPriceColumn(reading)) results.push(reading);
   }
-  return results;
+  return markLookalikesAsUnread(results);
 }

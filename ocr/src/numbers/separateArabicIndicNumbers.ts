@@ -1,11 +1,19 @@
 import { UNREAD_NUMBER } from '../constants';
+import type { LineCandidate } from '../detection/detectLines';
 import { findArabicIndicNumbers } from '../digits/findArabicIndicNumbers';
 import { getHeight, getHorizontalOverlap, padBox } from '../geometry';
-import { cropLine, DEFAULT_CROP } from '../recognition/cropLine';
+import { getColumnPosition } from '../recognition/cropColumns';
+import { cropLine, DEFAULT_CROP, type CropOptions } from '../recognition/cropLine';
 import { readCandidate } from '../recognition/readCandidate';
 import type { LineReading } from '../recognition/readLines';
 import { sliceCandidate, type PageContext } from '../recognition/readWords';
-import { countDigits, isReliableWord, mergeWords, type Word } from '../recognition/words';
+import {
+  countDigits,
+  createNumberWord,
+  isReliableWord,
+  mergeWords,
+  type Word,
+} from '../recognition/words';
 
 // In line heights.
 /** The digit ٠ is a dot, which detection can leave outside the line's box. */
@@ -13,20 +21,47 @@ const SEARCH_PADDING = 1.5;
 const MIN_TEXT_WIDTH = 0.3;
 const NUMBER_MARGIN = 0.06;
 
-function findNumberWords({ image }: PageContext, line: LineReading): Word[] {
-  const box = padBox(line.box, SEARCH_PADDING * getHeight(line.box), 0);
-  const crop = cropLine(image, { ...line, box }, DEFAULT_CROP);
+/** Each number is read from all of these crops. */
+const NUMBER_CROPS: Partial<CropOptions>[] = [{ stretch: 1.25 }, { whitePoint: 0.6 }];
+
+/** Some fonts draw a decimal point like ٠, so that ١٣٠٢٥ may be 13.25. ٢٠٢٥ is a year. */
+const AMBIGUOUS_ZERO_PATTERN = /^(?!٢٠٢٥)[١-٩][٠-٩]?٠(?:٢٥|٥٠|٧٥|٩٥|٩٩)$/;
+
+function findNumbersInCrop(
+  { image }: PageContext,
+  area: LineCandidate,
+  options: Partial<CropOptions>,
+): Word[] {
+  const box = padBox(area.box, SEARCH_PADDING * getHeight(area.box), 0);
+  const crop = cropLine(image, { ...area, box }, { ...DEFAULT_CROP, ...options });
   return findArabicIndicNumbers(crop)
-    .map(({ left, right, text }): Word => ({
-      text: text ?? UNREAD_NUMBER,
-      left: crop.columnPositions[Math.min(left, crop.width - 1)],
-      right: crop.columnPositions[Math.min(right, crop.width - 1)],
-      model: 'ara',
-      letterCount: 0,
-      confidence: 100,
-      score: 100,
-    }))
-    .filter((word) => getHorizontalOverlap(word, line.box) > 0);
+    .map(({ left, right, text }) =>
+      createNumberWord(
+        text ?? UNREAD_NUMBER,
+        getColumnPosition(crop, left),
+        getColumnPosition(crop, right),
+      ),
+    )
+    .filter((word) => getHorizontalOverlap(word, area.box) > 0);
+}
+
+/**
+ * A number is unread unless the crops in which it is legible agree. An illegible one that only one
+ * crop shows is an icon.
+ */
+function findNumberWords(context: PageContext, line: LineReading): Word[] {
+  return findNumbersInCrop(context, line, {}).flatMap((number) => {
+    const area = sliceCandidate(line, number.left, number.right);
+    const otherReadings = NUMBER_CROPS.map((options) =>
+      findNumbersInCrop(context, area, options)
+        .map(({ text }) => text)
+        .join(' '),
+    );
+    if (number.text === UNREAD_NUMBER && otherReadings.every((text) => text === '')) return [];
+    const texts = [number.text, ...otherReadings].filter((text) => /^[٠-٩]\S*$/.test(text));
+    const isCertain = new Set(texts).size === 1 && !AMBIGUOUS_ZERO_PATTERN.test(texts[0]);
+    return { ...number, text: isCertain ? texts[0] : UNREAD_NUMBER };
+  });
 }
 
 /** Reads the text between `left` and `right` again, because unknown digits corrupt their neighbors. */

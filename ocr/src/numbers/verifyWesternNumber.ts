@@ -6,7 +6,7 @@ import { readWords, sliceCandidate, type PageContext } from '../recognition/read
 import type { Word } from '../recognition/words';
 
 const NUMBER_PATTERN = /\p{Nd}(?:\P{L}*\p{Nd})?/gu;
-/** `ara` lacks these and reads them as digits. */
+/** `ara` lacks these symbols. */
 const SYMBOL_PATTERN = /[%$€£]/;
 /** Confidence at which one reading by `eng` suffices. */
 const MIN_SINGLE_CONFIDENCE = 90;
@@ -31,15 +31,22 @@ export function verifyWesternNumber(context: PageContext, line: LineCandidate, w
   if (word.model === 'eng' && word.confidence >= MIN_SINGLE_CONFIDENCE) return word;
   const padding = PADDING * getHeight(line.box);
   const area = sliceCandidate(line, word.left - padding, word.right + padding);
+  const confidentTexts: string[] = [];
   for (const options of VERIFICATION_CROPS) {
     const words = readWords(context, area, 'eng', options);
     const text = words.map((other) => other.text).join('');
     const confidence = Math.min(...words.map((other) => other.confidence));
-    if (SYMBOL_PATTERN.test(text) && /\d/.test(text) && confidence >= MIN_SINGLE_CONFIDENCE)
-      return { ...word, text };
     const isConfirmed = extractNumbers(text) === extractNumbers(word.text);
-    if (isConfirmed && Math.max(confidence, word.confidence) >= MIN_CONFIRMED_CONFIDENCE)
+    if (
+      isConfirmed &&
+      !SYMBOL_PATTERN.test(text) &&
+      Math.max(confidence, word.confidence) >= MIN_CONFIRMED_CONFIDENCE
+    )
       return word;
+    if (confidence < MIN_CONFIRMED_CONFIDENCE || extractNumbers(text) === '') continue;
+    if (isConfirmed || (confidentTexts.includes(text) && confidence >= MIN_SINGLE_CONFIDENCE))
+      return { ...word, text };
+    confidentTexts.push(text);
   }
   return { ...word, text: word.text.replace(NUMBER_PATTERN, UNREAD_NUMBER) };
 }

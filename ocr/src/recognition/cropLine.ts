@@ -1,6 +1,7 @@
 import type { LineCandidate } from '../detection/detectLines';
 import type { InkContrast } from '../detection/inkContrast';
 import { getCenter, getHeight, getWidth } from '../geometry';
+import { clampValue } from '../statistics';
 import type { ColorImage, GrayImage } from '../types';
 
 export interface CropOptions {
@@ -44,31 +45,28 @@ const INK_QUANTILE = 0.04;
 /** Keeps the noise of a blank stretch from being amplified into ink. */
 const MIN_LOCAL_CONTRAST = 0.7;
 
-/** Returns a bilinear sampler of `image` along the color axis from the text to its background. */
-function createSampler(
+/** Samples `image` bilinearly along the color axis from the text to its background. */
+function sampleLevel(
   { width, height, data }: ColorImage,
   ink: InkContrast,
-): (x: number, y: number) => number {
-  const squaredLength = Math.max(1, ink.red ** 2 + ink.green ** 2 + ink.blue ** 2);
-  const getLevel = (offset: number): number =>
-    ink.red * data[offset] + ink.green * data[offset + 1] + ink.blue * data[offset + 2];
-  return (imageX, imageY) => {
-    const x = Math.max(0, Math.min(width - 1.001, imageX - 0.5));
-    const y = Math.max(0, Math.min(height - 1.001, imageY - 0.5));
-    const upperOffset = 4 * (Math.floor(y) * width + Math.floor(x));
-    const lowerOffset = upperOffset + 4 * width;
-    const upper = interpolateValue(
-      getLevel(upperOffset),
-      getLevel(upperOffset + 4),
-      x - Math.floor(x),
-    );
-    const lower = interpolateValue(
-      getLevel(lowerOffset),
-      getLevel(lowerOffset + 4),
-      x - Math.floor(x),
-    );
-    return interpolateValue(upper, lower, y - Math.floor(y)) / squaredLength;
-  };
+  imageX: number,
+  imageY: number,
+): number {
+  const x = Math.max(0, Math.min(width - 1.001, imageX - 0.5));
+  const y = Math.max(0, Math.min(height - 1.001, imageY - 0.5));
+  const column = x | 0;
+  const row = y | 0;
+  let level = 0;
+  for (let corner = 0; corner < 4; corner++) {
+    const right = corner & 1;
+    const below = corner >> 1;
+    const weight = (right ? x - column : 1 - x + column) * (below ? y - row : 1 - y + row);
+    const offset = 4 * ((row + below) * width + column + right);
+    level +=
+      weight *
+      (ink.red * data[offset] + ink.green * data[offset + 1] + ink.blue * data[offset + 2]);
+  }
+  return level;
 }
 
 function interpolateValue(start: number, end: number, fraction: number): number {
@@ -126,8 +124,9 @@ export function cropLine(
   const width = Math.ceil(getWidth(box) / stepX) + 2 * marginX;
   const height = options.textHeight + 2 * MARGIN;
   const columnPositions = Array.from({ length: width }, (_, x) => box.left + (x - marginX) * stepX);
-  const samplesPerAxis = Math.min(MAX_SAMPLES_PER_AXIS, Math.ceil(stepY));
-  const sampleLevel = createSampler(image, ink);
+  const samplesPerAxis = clampValue(Math.round(stepY), 1, MAX_SAMPLES_PER_AXIS);
+  const squaredContrast = Math.max(1, ink.red ** 2 + ink.green ** 2 + ink.blue ** 2);
+  const sampleWeight = 1 / (samplesPerAxis ** 2 * squaredContrast);
   const sin = Math.sin(box.angle);
   const cos = Math.cos(box.angle);
   const centerRow = getCenter(box).y;
@@ -137,8 +136,8 @@ export function cropLine(
     const row = box.top + (y - MARGIN) * stepY;
     for (let x = 0.5 / samplesPerAxis; x < width; x += 1 / samplesPerAxis) {
       const column = columnPositions[0] + x * stepX + shear * (row - centerRow);
-      const level = sampleLevel(column * cos - row * sin, column * sin + row * cos);
-      values[Math.floor(x) * height + Math.floor(y)] += level / (samplesPerAxis * samplesPerAxis);
+      const level = sampleLevel(image, ink, column * cos - row * sin, column * sin + row * cos);
+      values[Math.floor(x) * height + Math.floor(y)] += sampleWeight * level;
     }
   }
   return { ...normalizeLevels({ width, height, values }, options.whitePoint), columnPositions };

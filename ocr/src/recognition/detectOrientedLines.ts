@@ -1,12 +1,13 @@
-import { detectLines, type LineCandidate } from '../detection/detectLines';
+import { detectLines, detectProminentLines, type LineCandidate } from '../detection/detectLines';
 import { translateBox } from '../geometry';
 import { rotateCounterclockwise } from '../image/transformImage';
-import { readWords, type PageContext } from './readWords';
+import { readDefaultWords, type PageContext } from './readWords';
 import { countLetters, isReliableWord } from './words';
 
 const PROBE_CANDIDATE_COUNT = 4;
+const MIN_PROBE_PRIORITY = 1200;
 /** Letters in reliable words that prove an orientation. Most photos are upright. */
-const MIN_UPRIGHT_LETTER_COUNT = 8;
+const MIN_UPRIGHT_LETTER_COUNT = 5;
 const MIN_ROTATED_LETTER_COUNT = 10;
 /** A long upside-down line can contain one dictionary word by chance. */
 const MIN_RELIABLE_FRACTION = 0.35;
@@ -18,9 +19,10 @@ function isReadable(
 ): boolean {
   let letterCount = 0;
   for (const candidate of candidates.slice(0, PROBE_CANDIDATE_COUNT)) {
+    if (candidate.priority < MIN_PROBE_PRIORITY) break;
     for (const model of ['ara', 'eng'] as const) {
       if (context.budget.checkExpired()) return false;
-      const words = readWords(context, candidate, model);
+      const words = readDefaultWords(context, candidate, model);
       const reliableCount = countLetters(words.filter(isReliableWord));
       if (reliableCount >= MIN_RELIABLE_FRACTION * countLetters(words))
         letterCount += reliableCount;
@@ -38,25 +40,30 @@ function rotateHalfTurn(candidate: LineCandidate): LineCandidate {
   };
 }
 
-/** Returns candidates that run from top to bottom, in the coordinates of the unrotated image. */
-function detectVerticalLines({ image, budget }: PageContext): LineCandidate[] {
-  return detectLines(rotateCounterclockwise(image), () => budget.checkExpired()).map(
-    (candidate) => {
-      const angle = candidate.box.angle + Math.PI / 2;
-      const origin = { x: image.width * Math.cos(angle), y: -image.width * Math.sin(angle) };
-      return { ...candidate, box: translateBox({ ...candidate.box, angle }, origin) };
-    },
-  );
+/** Converts a candidate of the counterclockwise-rotated image to the unrotated image. */
+function rotateQuarterTurn(candidate: LineCandidate, imageWidth: number): LineCandidate {
+  const angle = candidate.box.angle + Math.PI / 2;
+  const origin = { x: imageWidth * Math.cos(angle), y: -imageWidth * Math.sin(angle) };
+  return { ...candidate, box: translateBox({ ...candidate.box, angle }, origin) };
 }
 
 /** Returns the line candidates in the orientation in which they read as text, or else upright. */
 export function detectOrientedLines(context: PageContext): LineCandidate[] {
-  const upright = detectLines(context.image, () => context.budget.checkExpired());
-  if (isReadable(context, upright, MIN_UPRIGHT_LETTER_COUNT)) return upright;
-  const vertical = detectVerticalLines(context);
-  const rotations = [vertical, vertical.map(rotateHalfTurn), upright.map(rotateHalfTurn)];
-  return (
-    rotations.find((candidates) => isReadable(context, candidates, MIN_ROTATED_LETTER_COUNT)) ??
-    upright
+  const { image, budget } = context;
+  const isExpired = (): boolean => budget.checkExpired();
+  const upright = detectLines(image, isExpired);
+  if (isReadable(context, upright, MIN_UPRIGHT_LETTER_COUNT) || isExpired()) return upright;
+  const upsideDown = upright.map(rotateHalfTurn);
+  if (isReadable(context, upsideDown, MIN_ROTATED_LETTER_COUNT)) return upsideDown;
+
+  const rotatedImage = rotateCounterclockwise(image);
+  const probes = detectProminentLines(rotatedImage);
+  const rotateDownward = (candidate: LineCandidate): LineCandidate =>
+    rotateQuarterTurn(candidate, image.width);
+  const rotateUpward = (candidate: LineCandidate): LineCandidate =>
+    rotateHalfTurn(rotateDownward(candidate));
+  const rotation = [rotateDownward, rotateUpward].find((rotateCandidate) =>
+    isReadable(context, probes.map(rotateCandidate), MIN_ROTATED_LETTER_COUNT),
   );
+  return rotation ? detectLines(rotatedImage, isExpired).map(rotation) : upright;
 }

@@ -21,8 +21,9 @@ const MIN_ASPECT_RATIO = 0.8;
 const STRONG_PRIORITY = 1500;
 /** Weaker candidates are texture once this many of them in a row have held no text. */
 const MAX_WEAK_FAILURE_COUNT = 10;
-/** A candidate is skipped if a reading of this score covers this fraction of it. */
-const MIN_FINAL_SCORE = 95;
+/** A candidate is skipped if one reading of this score covers it, or this many of any score. */
+const MIN_FINAL_SCORE = 90;
+const MAX_READING_COUNT = 2;
 const MIN_COVERED_FRACTION = 0.8;
 
 // Without a reliable word, a reading needs a mean score that is higher for a cluttered candidate
@@ -48,10 +49,12 @@ export function isPlausibleText(words: readonly Word[], clutter: number): boolea
 }
 
 function isAlreadyRead({ box }: LineCandidate, readings: readonly LineReading[]): boolean {
-  return readings.some(
-    (reading) =>
-      getIntersectionArea(reading.box, box) > MIN_COVERED_FRACTION * getArea(box) &&
-      getMeanScore(reading.words) >= MIN_FINAL_SCORE,
+  const coveringReadings = readings.filter(
+    (reading) => getIntersectionArea(reading.box, box) > MIN_COVERED_FRACTION * getArea(box),
+  );
+  return (
+    coveringReadings.length >= MAX_READING_COUNT ||
+    coveringReadings.some(({ words }) => getMeanScore(words) >= MIN_FINAL_SCORE)
   );
 }
 
@@ -68,7 +71,8 @@ export function readLines(
     if (getWidth(box) < MIN_ASPECT_RATIO * getHeight(box) || isAlreadyRead(candidate, readings))
       continue;
     if (context.budget.checkExpired()) break;
-    const words = trimWords(readCandidate(context, candidate));
+    const expectsEnglish = readings.at(-1)?.words.some(isArabicWord) === false;
+    const words = trimWords(readCandidate(context, candidate, expectsEnglish));
     if (words.some(isReliableWord)) context.budget.recordProgress();
     if (isPlausibleText(words, clutter)) {
       readings.push({ ...candidate, words });

@@ -1,10 +1,9 @@
 import type { LineCandidate } from '../detection/detectLines';
-import { getWidth } from '../geometry';
-import { clampValue, sumBy } from '../statistics';
 import type { ColorImage } from '../types';
+import { getColumnPosition, shortenKashidas, trimBlankColumns } from './cropColumns';
 import { cropLine, DEFAULT_CROP, type CropOptions } from './cropLine';
-import { shortenKashidas } from './shortenKashidas';
-import type { ModelName, TesseractEngine, TesseractWord } from './tesseractEngine';
+import { positionWords } from './positionWords';
+import type { ModelName, TesseractEngine } from './tesseractEngine';
 import type { TimeBudget } from './TimeBudget';
 import type { Word } from './words';
 
@@ -23,32 +22,11 @@ const LETTER_PATTERNS: Record<ModelName, RegExp> = {
 const DICTIONARY_BONUSES = [0, 0, 0, 8, 16, 24];
 /** Fences and window frames decode as runs of alef and lam, some of which are in the dictionary. */
 export const MIN_DISTINCT_LETTER_COUNT = 3;
-// In pixels of the crop.
-const MAX_WORD_OVERLAP = 8;
-const MIN_CHARACTER_WIDTH = 3;
-const POSITION_UNCERTAINTY = 10;
 
-/**
- * Returns `words` from left to right. Where an underline or touching letters have corrupted their
- * boxes, positions are estimated from the text, and overlap so that the line is merged as a whole.
- */
-function sortWords(words: TesseractWord[], cropWidth: number): TesseractWord[] {
-  const sortedWords = [...words].sort((a, b) => a.left - b.left);
-  const hasValidBoxes = sortedWords.every(
-    (word, index) =>
-      getWidth(word) >= MIN_CHARACTER_WIDTH * word.text.length &&
-      (index === 0 || word.left >= sortedWords[index - 1].right - MAX_WORD_OVERLAP),
-  );
-  if (hasValidBoxes) return sortedWords;
-  const isRightToLeft = words.some(({ text }) => text.match(LETTER_PATTERNS.ara));
-  const characterWidth = cropWidth / sumBy(words, ({ text }) => text.length + 1);
-  let right = 0;
-  return (isRightToLeft ? [...words].reverse() : words).map((word) => {
-    const left = right;
-    right += (word.text.length + 1) * characterWidth;
-    return { ...word, left: left - POSITION_UNCERTAINTY, right: right + POSITION_UNCERTAINTY };
-  });
-}
+const defaultReadings: Record<ModelName, WeakMap<LineCandidate, Word[]>> = {
+  ara: new WeakMap(),
+  eng: new WeakMap(),
+};
 
 function getDictionaryBonus(engine: TesseractEngine, text: string, model: ModelName): number {
   const letters = text.replace(/\p{M}/gu, '').replace(/^\P{L}+|\P{L}+$/gu, '');
@@ -64,20 +42,30 @@ export function readWords(
   { engine, image }: PageContext,
   candidate: LineCandidate,
   model: ModelName,
-  options: Partial<CropOptions> = {},
+  options: Partial<CropOptions>,
 ): Word[] {
-  const fullCrop = cropLine(image, candidate, { ...DEFAULT_CROP, ...options });
+  const fullCrop = trimBlankColumns(cropLine(image, candidate, { ...DEFAULT_CROP, ...options }));
+  if (!fullCrop) return [];
   const crop = model === 'ara' ? shortenKashidas(fullCrop) : fullCrop;
-  const getPosition = (column: number): number =>
-    crop.columnPositions[clampValue(Math.round(column), 0, crop.width - 1)];
-  return sortWords(engine.recognizeWords(crop, model, 'rawLine'), crop.width).map((word) => ({
+  return positionWords(engine.recognizeWords(crop, model, 'rawLine'), crop).map((word) => ({
     ...word,
-    left: getPosition(word.left),
-    right: getPosition(word.right),
+    left: getColumnPosition(crop, word.left),
+    right: getColumnPosition(crop, word.right),
     model,
     letterCount: word.text.match(LETTER_PATTERNS[model])?.length ?? 0,
     score: word.confidence + getDictionaryBonus(engine, word.text, model),
   }));
+}
+
+/** Like `readWords` with the default crop, but cached, because several stages start from it. */
+export function readDefaultWords(
+  context: PageContext,
+  candidate: LineCandidate,
+  model: ModelName,
+): Word[] {
+  const words = defaultReadings[model].get(candidate) ?? readWords(context, candidate, model, {});
+  defaultReadings[model].set(candidate, words);
+  return words;
 }
 
 /** Returns the part of `candidate` between two horizontal positions. */

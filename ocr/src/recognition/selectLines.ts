@@ -1,6 +1,8 @@
+import { MIN_GUTTER_WIDTH } from '../detection/splitAtGutters';
 import {
   alignBox,
   getArea,
+  getCenter,
   getHeight,
   getHeightRatio,
   getHorizontalOverlap,
@@ -9,7 +11,7 @@ import {
   type RotatedBox,
 } from '../geometry';
 import type { LineReading } from './readLines';
-import { countLetters, getMeanScore, getTotalScore, mergeWords } from './words';
+import { countLetters, getMeanScore, getTotalScore, isReliableWord, mergeWords } from './words';
 
 /** An image has text only if one of its readings meets one of these. */
 const TEXT_CRITERIA = [
@@ -19,11 +21,10 @@ const TEXT_CRITERIA = [
 ];
 /** Fraction of the smaller area. */
 const MAX_OVERLAP = 0.5;
-/** Fraction of the smaller height. */
-const MIN_ROW_OVERLAP = 0.7;
-/** Fraction of the smaller height. */
-const MAX_WORD_GAP = 0.4;
 const MAX_HEIGHT_RATIO = 1.8;
+// Fractions of the smaller height.
+const MIN_ROW_OVERLAP = 0.7;
+const MIN_ROW_OFFSET = 0.4;
 
 function provesText({ words }: LineReading): boolean {
   return TEXT_CRITERIA.some(
@@ -37,7 +38,7 @@ function isSameLine(first: RotatedBox, second: RotatedBox): boolean {
   const minHeight = Math.min(getHeight(first), getHeight(second));
   return (
     getVerticalOverlap(first, aligned) > MIN_ROW_OVERLAP * minHeight &&
-    -getHorizontalOverlap(first, aligned) < MAX_WORD_GAP * minHeight &&
+    -getHorizontalOverlap(first, aligned) < MIN_GUTTER_WIDTH * minHeight &&
     getHeightRatio(first, second) < MAX_HEIGHT_RATIO
   );
 }
@@ -45,6 +46,18 @@ function isSameLine(first: RotatedBox, second: RotatedBox): boolean {
 export function areOverlapping(first: RotatedBox, second: RotatedBox): boolean {
   return (
     getIntersectionArea(first, second) > MAX_OVERLAP * Math.min(getArea(first), getArea(second))
+  );
+}
+
+/** The boxes of curved or tightly set lines overlap, but their reliable words differ. */
+function isDisplacedBy(reading: LineReading, line: LineReading): boolean {
+  if (!areOverlapping(line.box, reading.box)) return false;
+  const offset = getCenter(alignBox(reading.box, line.box.angle)).y - getCenter(line.box).y;
+  const reliableWords = reading.words.filter(isReliableWord);
+  return (
+    Math.abs(offset) < MIN_ROW_OFFSET * Math.min(getHeight(line.box), getHeight(reading.box)) ||
+    reliableWords.length === 0 ||
+    reliableWords.some(({ text }) => line.words.some((word) => word.text.includes(text)))
   );
 }
 
@@ -70,7 +83,7 @@ export function selectLines(readings: readonly LineReading[]): LineReading[] {
   )) {
     const parts = lines.filter(({ box }) => isSameLine(box, reading.box));
     const otherLines = lines.filter((line) => !parts.includes(line));
-    if (otherLines.some(({ box }) => areOverlapping(box, reading.box))) continue;
+    if (otherLines.some((line) => isDisplacedBy(reading, line))) continue;
     lines = [...otherLines, [...parts, reading].reduce(mergeReadings)];
   }
   return lines;

@@ -20,8 +20,13 @@ const PUNCTUATION_WEIGHT = 0.3;
 /** Words may overlap by this fraction of the line's height and still be neighbors. */
 const OVERLAP_TOLERANCE = 0.2;
 /** Lowest score of a word at either end of a line, by its number of letters. */
-const MIN_END_SCORES = [Infinity, 90, 70, 30];
-const MIN_END_DIGIT_SCORE = 60;
+const MIN_END_SCORES = [Infinity, 90, 62, 30];
+/** Lowest score of a single digit or punctuation mark at either end of a line. */
+const MIN_END_MARK_SCORE = 60;
+
+export function createNumberWord(text: string, left: number, right: number): Word {
+  return { text, left, right, model: 'ara', letterCount: 0, confidence: 100, score: 100 };
+}
 
 export function countDigits(text: string): number {
   return text.match(/\p{Nd}/gu)?.length ?? 0;
@@ -83,8 +88,10 @@ export function mergeWords(
 
 function canEndLine({ text, letterCount, score }: Word): boolean {
   const digitCount = countDigits(text);
-  if (text.includes(UNREAD_NUMBER) || digitCount > 1) return true;
-  if (digitCount === 1 && score >= MIN_END_DIGIT_SCORE) return true;
+  const isNumber = digitCount > 1 && 2 * digitCount >= text.length;
+  const isMark = /^[-.:؟]$/.test(text) || (digitCount === 1 && text.length <= 2);
+  if (isNumber || text.includes(UNREAD_NUMBER) || (isMark && score >= MIN_END_MARK_SCORE))
+    return true;
   return score >= MIN_END_SCORES[Math.min(letterCount, MIN_END_SCORES.length - 1)];
 }
 
