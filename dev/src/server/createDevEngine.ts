@@ -5,8 +5,12 @@ import {
 import type { LanguagePair, TranslationEngine } from '@mafhoom/backend/engine/TranslationEngine';
 import { createProgressPrinter } from '@mafhoom/backend/models/installLanguages';
 import { installModel } from '@mafhoom/backend/models/installModel';
-import { findInstalledModel, getModelName } from '@mafhoom/backend/models/modelFiles';
-import { ALL_PAIRS, ARABIC_PAIRS, type ModelManifest } from '@mafhoom/backend/models/modelManifest';
+import {
+  findInstalledModel,
+  getModelName,
+  hasInstalledModel,
+} from '@mafhoom/backend/models/modelFiles';
+import { ARABIC_PAIRS, type ModelManifest } from '@mafhoom/backend/models/modelManifest';
 import { formatError } from '@mafhoom/backend/runCommand';
 import type { Settings } from '@mafhoom/backend/settings';
 import { stubEngine } from '../stubs/stubEngine';
@@ -33,10 +37,8 @@ export async function createDevEngine(options: DevEngineOptions): Promise<DevEng
 }
 
 async function createOfflineEngine({ settings }: DevEngineOptions): Promise<DevEngine> {
-  const models = await Promise.all(
-    ALL_PAIRS.map((pair) => findInstalledModel(settings.modelsDirectory, pair)),
-  );
-  if (!models.some(Boolean)) throw new Error('No model is installed.');
+  if (!(await hasInstalledModel(settings.modelsDirectory)))
+    throw new Error('No model is installed.');
   return createBergamotEngine(settings);
 }
 
