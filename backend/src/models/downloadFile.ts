@@ -18,9 +18,10 @@ async function fetchBody(
   onProgress: (fraction: number) => void,
 ): Promise<Buffer> {
   const controller = new AbortController();
-  const timer = setTimeout(() => {
+  const abortDownload = (): void => {
     controller.abort(new Error(`No data arrived for ${INACTIVITY_TIMEOUT_MS} ms.`));
-  }, INACTIVITY_TIMEOUT_MS);
+  };
+  let timer = setTimeout(abortDownload, INACTIVITY_TIMEOUT_MS);
   try {
     const { ok, status, headers, body } = await fetch(url, { signal: controller.signal });
     if (!ok || !body) throw new Error(`The server responded with status ${status}.`);
@@ -31,7 +32,8 @@ async function fetchBody(
     const chunks: Uint8Array[] = [];
     let byteCount = 0;
     for await (const chunk of body) {
-      timer.refresh();
+      clearTimeout(timer);
+      timer = setTimeout(abortDownload, INACTIVITY_TIMEOUT_MS);
       chunks.push(chunk);
       byteCount += chunk.length;
       if (byteCount > maxByteCount) throw new Error(`The body exceeds ${maxByteCount} bytes.`);
