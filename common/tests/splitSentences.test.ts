@@ -34,6 +34,8 @@ describe('punctuation', () => {
     ['a list number', '١. افتح الباب'],
     ['a quoted question', '"Why?" she asked.'],
     ['an ellipsis', 'Well... maybe.'],
+    ['an unread number', 'السعر [?] ريال'],
+    ['an omission mark', 'He wrote [...] The End.'],
     ['a German date', 'Wir kommen am 3. Oktober.'],
   ])('does not split at %s', (_name, text) => {
     expect(splitSentences(text)).toEqual([text]);
@@ -67,9 +69,13 @@ describe('line breaks', () => {
       ['دجاج مشوي مع الأرز ٢٥ ريال\n', 'سمك مقلي مع البطاطس ٣٠ ريال\n', 'الأسعار تشمل الضريبة.'],
     ],
     ['a lowercase list', ['olive oil\n', 'brown bread\n', 'eggs']],
+    ['a list with one capital', ['Buy milk\n', 'call the bank\n', 'pay rent']],
+    ['a menu with an unread price', ['دجاج مشوي مع الأرز والسلطة ٢٥\n', 'سمك مقلي مع البطاطس [?]']],
     ['a bulleted list', ['Bring these:\n', '- your passport and\n', '- two photos.']],
     ['a heading', ['عقد إيجار\n', 'يجب على المستأجر إعادة المفاتيح قبل المغادرة.']],
     ['a letter', ['Dear Ahmed,\n', 'Thank you for writing.\n', 'Best regards,\n', 'Sara']],
+    ['an Arabic letter', ['السلام عليكم ورحمة الله وبركاته\n', 'أرجو إرسال الملف قبل يوم الخميس.']],
+    ['a signature', ['Sara Ali\n', 'sara@example.com']],
     ['a form', ['الاسم: أحمد بن محمد العلي\n', 'العنوان: شارع الملك فهد.']],
   ])('separates the lines of %s', (_name, expected) => {
     expect(splitSentences(expected.join(''))).toEqual(expected);

@@ -4,6 +4,12 @@ export const TERMINATORS = '.!?…؟۔।॥。！？';
 /** Character class contents: quotes and brackets that can follow a terminator. */
 export const CLOSERS = `"'”’“»›)\\]}」』）`;
 
+/** Character class contents: list bullets. Word's bullets are private-use code points. */
+export const BULLETS = '•◦▪●○■□►·‣➢➤❖✓\uF076\uF0A7\uF0B7\uF0D8\uF0FC';
+
+/** Text recognition writes this in place of a number that it cannot read. */
+export const UNREAD_NUMBER_PATTERN = /\[\?\]/g;
+
 // Followed by a name or an example, so never at the end of a sentence.
 const LEADING_ABBREVIATIONS = new Set(
   `dr dra mr mrs ms mx prof st mt sr sra srta mme mlle hr fr rev hon gen gov sen rep lt col sgt capt

@@ -1,5 +1,11 @@
 import { removeArabicDiacritics, removeInvisibleCharacters } from './characters';
-import { CLOSERS, isAbbreviationStop, TERMINATORS } from './sentencePunctuation';
+import {
+  BULLETS,
+  CLOSERS,
+  isAbbreviationStop,
+  TERMINATORS,
+  UNREAD_NUMBER_PATTERN,
+} from './sentencePunctuation';
 
 /** A physical line, described without its outer whitespace and zero-width characters. */
 interface Line {
@@ -28,9 +34,15 @@ const FINAL_PUNCTUATION = new RegExp(`[${TERMINATORS}:：][${CLOSERS}]{0,3}$`);
 const FINAL_EMOJI = /[\u2600-\u27BF\u{1F000}-\u{1FAFF}]\uFE0F?$/u;
 const FINAL_HYPHEN = /\p{Ll}[-\u2010]$/u;
 const FINAL_PRICE = /\p{Nd} ?(?:\p{Sc}|[A-Z]{2,3}|ريال|درهم|دينار|جنيه|ليرة|دولار)?$/u;
-const LIST_MARKER = /^(?:[•◦▪●■►·\uF0B7]|[-–—*+>#]+\s|\(?(?:\p{Nd}{1,3}|\p{L}) ?[.)-]\s)/u;
+const LIST_MARKER = new RegExp(
+  `^(?:[${BULLETS}]|[-–—*+>#]+\\s|\\(?(?:\\p{Nd}{1,3}|\\p{L}) ?[.)-]\\s)`,
+  'u',
+);
 // "Name: Sara", and the timestamp or sender that starts a copied chat message.
 const FIELD_LABEL = /^(?:\[\p{Nd}|[\p{Nd}/.]{6,10}[,،] \p{Nd}|[^\s:]{1,20}(?: [^\s:]{1,20})?:\s)/u;
+// The greetings that open an Arabic letter are as wide as a wrapped line.
+const FINAL_SALUTATION = /(?:وبركاته|ورحمة الله|طيبة وبعد|المحترم(?:ة|ين)?)[ ،,]{0,4}$/;
+const ADDRESS_ROW = /^(?:https?:\/\/|www\.|[\w.+-]{1,64}@)\S*[^\s.]$/;
 // Words that cannot end a list item. "in" and "on" can: "Check in".
 const FINAL_CONNECTIVE =
   /\s(?:the|an?|of|to|and|or|with|for|from|by|at|your|their|في|من|[إا]لى|على|عن|مع|[أاإ]ن|[أا]و|و|التي|الذي)$/;
@@ -39,7 +51,10 @@ function splitPhysicalLines(text: string): Line[] {
   const rawLines = (text.match(PHYSICAL_LINE) ?? []).filter((rawText) => rawText !== '');
   return rawLines.map((rawText, index) => {
     const lineBreaks = rawText.slice(rawText.trimEnd().length).match(LINE_BREAKS) ?? [];
-    const text = removeArabicDiacritics(removeInvisibleCharacters(rawText)).trim();
+    // An unread number counts as a price, not as a question mark.
+    const text = removeArabicDiacritics(removeInvisibleCharacters(rawText))
+      .replace(UNREAD_NUMBER_PATTERN, '0')
+      .trim();
     return {
       rawText,
       text,
@@ -62,6 +77,7 @@ function isRowBoundary(previousLine: string, line: string, nextLine: string): bo
   return (
     LIST_MARKER.test(nextLine) ||
     FINAL_EMOJI.test(line) ||
+    FINAL_SALUTATION.test(line) ||
     [line, nextLine].some((text) => text === '' || text.includes('\t')) ||
     (FIELD_LABEL.test(line) && FIELD_LABEL.test(nextLine)) ||
     (FINAL_PRICE.test(line) && [previousLine, nextLine].some((text) => FINAL_PRICE.test(text)))
@@ -93,6 +109,13 @@ function isPunctuatedProse(lines: Line[], index: number): boolean {
     .every((nextLine, offset) => getWidthWithNextWord(sentenceLines[offset], nextLine) >= minWidth);
 }
 
+/** Tells whether two lowercase rows follow `lines[index]`. Keyboards capitalize only a first row. */
+function isFirstListRow(lines: Line[], index: number): boolean {
+  const nextLine = lines[index + 1];
+  if (nextLine.isParagraphEnd || FINAL_CONNECTIVE.test(nextLine.text)) return false;
+  return /^\p{Ll}/u.test(lines[index + 2].text);
+}
+
 /** Tells whether the sentence at the end of `lines[index]` continues on the next line. */
 function isWrappedLine(lines: Line[], index: number, isPreviousLineWrapped: boolean): boolean {
   if (lines[index].isParagraphEnd) return false;
@@ -106,12 +129,14 @@ function isWrappedLine(lines: Line[], index: number, isPreviousLineWrapped: bool
     return isFull && line.endsWith('.') && isAbbreviationStop(line.slice(0, -1), nextLine);
   }
   if (FINAL_CONNECTIVE.test(line) || FINAL_HYPHEN.test(line)) return true;
+  if (ADDRESS_ROW.test(nextLine)) return false;
 
   const isWide = line.length >= PROSE_WIDTH;
   const isPunctuated = isPunctuatedProse(lines, index);
   if (/^\p{Ll}/u.test(nextLine) && line.includes(' ')) {
     // A list or chat typed in lowercase has neither capitals nor sentence punctuation.
-    return isPunctuated || /^\p{Lu}/u.test(line) || (isFull && (isWide || isPreviousLineWrapped));
+    const isSentenceStart = /^\p{Lu}/u.test(line) && (isFull || !isFirstListRow(lines, index));
+    return isPunctuated || isSentenceStart || (isFull && (isWide || isPreviousLineWrapped));
   }
   if (/^\p{Lu}/u.test(nextLine) && /\p{Ll}/u.test(nextLine)) {
     return isFull && isPunctuated && (isWide || isPreviousLineWrapped);

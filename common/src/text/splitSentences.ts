@@ -2,8 +2,9 @@ import { CLOSERS, isAbbreviationStop, TERMINATORS } from './sentencePunctuation'
 import { splitLogicalLines } from './splitLogicalLines';
 
 // Groups: terminators, closing quotes (French puts a space before »), whitespace and bidi marks.
+// A terminator in its own brackets, as in [?] and (!), is an annotation.
 const BOUNDARY_CANDIDATE = new RegExp(
-  `([${TERMINATORS}]+)((?:[${CLOSERS}]|\\s»(?!\\p{L}))*)([\\s\\p{Cf}]*)`,
+  `(?<![[(${TERMINATORS}])([${TERMINATORS}]+)((?:[${CLOSERS}]|\\s»(?!\\p{L}))*)([\\s\\p{Cf}]*)`,
   'gu',
 );
 // These do not occur in numbers, URLs or abbreviations, so they need no following space.
