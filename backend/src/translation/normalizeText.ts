@@ -22,8 +22,13 @@ const JOINERS_IN_ARABIC = /(?<=\p{Script=Arabic})\p{Join_Control}+/gu;
 // Farsi yeh stands for both ي and ى. In these frequent words it is ى.
 const FARSI_YEH_AS_ALEF_MAKSURA = /(?<=(?<!\p{L})و?(?:عل|[إا]ل|حت|مت))\u06CC(?!\p{L})/gu;
 // Arabic typists often put the space before the punctuation, or omit it. "د.أحمد" is not affected.
-const SPACE_BEFORE_PUNCTUATION = /(?<=\p{L}) (?=[.!،؛؟](?!\d))/gu;
-const PUNCTUATION_WITHOUT_SPACE = /(?<=[ء-ي]{2})[.!،؛](?=[ء-ي]{2})/g;
+const SPACE_BEFORE_PUNCTUATION = /(?<=\p{L}) (?=[.!?،؛؟](?!\d))/gu;
+const PUNCTUATION_WITHOUT_SPACE = /(?<=[ء-ي]{2})[.!?,،؛]+(?=[ء-ي]{2})/g;
+const REPEATED_PUNCTUATION = /([?؟،])\1+/g;
+// "شكرااا", "مبروووك"
+const ELONGATED_VOWEL = /([اوي])\1{2,}/g;
+// "I came home.Are you late?", but not the user name "Ahmed.Ali".
+const SENTENCE_END_WITHOUT_SPACE = /(?<= \p{Ll}{2,20})[.!?](?=\p{Lu}\p{Ll}{0,20} )/gu;
 // The abbreviation for a Hijri year is spelled with a tatweel.
 const HIJRI_ERA_LETTER = /(?<=\p{Nd} ?)ه(?!\p{L})/gu;
 
@@ -45,7 +50,7 @@ export function normalizeEncoding(text: string): string {
 
 /** Writes numbers with ASCII digits and separators, because the models corrupt Arabic-Indic ones. */
 export function normalizeNumbers(text: string): string {
-  return convertNumberSigns(convertArabicDigits(text)).replace(/(?<=\d)،(?=\d{3}(?!\d))/g, ',');
+  return convertNumberSigns(convertArabicDigits(text)).replace(/(?<=\d)،(?=\d)/g, ',');
 }
 
 /** Replaces the kaf, yeh and heh of a neighbouring language's keyboard with those of `language`. */
@@ -62,6 +67,7 @@ function normalizeArabicScript(text: string, language: string): string {
   if (language !== 'ar') return convertedText;
   return convertedText
     .replace(JOINERS_IN_ARABIC, '')
+    .replace(ELONGATED_VOWEL, '$1')
     .replace(SPACE_BEFORE_PUNCTUATION, '')
     .replace(PUNCTUATION_WITHOUT_SPACE, '$& ')
     .replace(HIJRI_ERA_LETTER, 'هـ');
@@ -70,6 +76,9 @@ function normalizeArabicScript(text: string, language: string): string {
 /** Rewrites the output of `normalizeEncoding` in the spelling that the model of `language` knows. */
 export function normalizeSpelling(text: string, language: string): string {
   return transformOutsideAddresses(text, (prose) =>
-    normalizeNumbers(normalizeArabicScript(prose, language)).replace(REPEATED_SPACES, ' '),
+    normalizeNumbers(normalizeArabicScript(prose, language))
+      .replace(REPEATED_PUNCTUATION, '$1')
+      .replace(SENTENCE_END_WITHOUT_SPACE, '$& ')
+      .replace(REPEATED_SPACES, ' '),
   );
 }

@@ -85,7 +85,7 @@ export async function translatePreservingSpans(
   const translations = await translateBatch(sentences);
   const attempts = sentences.map((sentence, index) => {
     const spans = findProtectedSpans(sentence, pair.source);
-    return { sentence, spans, lostSpans: findLostSpans(spans, translations[index]) };
+    return { sentence, spans, lostSpans: findLostSpans(spans, translations[index], pair) };
   });
   const intactTranslations = translations.map((translation, index) =>
     attempts[index].lostSpans.length === 0 ? translation : undefined,

@@ -1,3 +1,6 @@
+import { isArabicOrEnglish } from '@mafhoom/common/languages';
+import { UNREAD_NUMBER_PATTERN } from '@mafhoom/common/text/sentencePunctuation';
+import type { LanguagePair } from '../engine/TranslationEngine';
 import { ADDRESS_PATTERN } from './addresses';
 import { defineScriptPattern } from './languageScripts';
 import { normalizeNumbers } from './normalizeText';
@@ -18,10 +21,23 @@ const EMOJI_PATTERN = new RegExp(
   'gu',
 );
 
-// Flight numbers, booking references and IBANs; then 80 m², 10⁶ and 1½, which the models' own
-// NFKC step would turn into other numbers.
-const CODE_PATTERN =
-  /\b(?=[A-Z]{0,33}\d)(?!\d+[A-Z]{0,3}\b)[A-Z\d]{5,34}\b|\b[A-Z]\d{3}\b|(?<![A-Za-z\d])(?:\d[\d.,]{0,15} ?)?[A-Za-z]{0,3}[²³¹⁰⁴-⁹⁻¼-¾⅐-⅞]+/g;
+const GROUPED_IBAN = String.raw`\b[A-Z]{2}\d{2} [A-Z\d]{4}(?: \d{4}){2,6}(?: \d{1,3})?\b`;
+// Flight numbers, booking references and IBANs without spaces.
+const UPPERCASE_CODE = String.raw`\b(?=[A-Z]{0,33}\d)(?!\d+[A-Z]{0,3}\b)[A-Z\d]{5,34}\b`;
+// Room numbers, user names and passwords: A307, Guest2027.
+const LETTERS_WITH_NUMBER = String.raw`\b[A-Za-z]{1,20}\d{3}[A-Za-z\d]{0,20}\b`;
+// 80 m², 10⁶ and 1½, which the models' own NFKC step would turn into other numbers.
+const SUPERSCRIPT_OR_FRACTION = String.raw`(?<![A-Za-z\d])(?:\d[\d.,]{0,15} ?)?[A-Za-z]{0,3}[²³¹⁰⁴-⁹⁻¼-¾⅐-⅞]+`;
+const CODE_PATTERN = new RegExp(
+  [
+    GROUPED_IBAN,
+    UPPERCASE_CODE,
+    LETTERS_WITH_NUMBER,
+    SUPERSCRIPT_OR_FRACTION,
+    UNREAD_NUMBER_PATTERN.source,
+  ].join('|'),
+  'g',
+);
 
 const PHONE_NUMBER = String.raw`(?:\+\d|0\d)\d*(?:[ -]\d{2,}){1,6}`;
 const SPACE_GROUPED_NUMBER = String.raw`\d{1,3}(?: \d{3}(?!\d))+(?:[.,]\d+)?`;
@@ -32,6 +48,18 @@ const NUMBER_PATTERN = new RegExp(
 );
 // A correct translation may spell out an integer under 100: "2 nights" is ليلتين.
 const SMALL_INTEGER_OR_RANGE = /^[^\d.]*(?:0|[1-9]\d?)(?:-[1-9]\d?)?\D*$/;
+
+const ANY_FORMAT = {
+  sourceGroupSeparator: /(?<=\d)(?<!^0)[., ](?=\d{3}(?!\d))/g,
+  groupSeparator: String.raw`[.,'\s]`,
+  decimalMark: '[.,]',
+};
+// Dinar prices have three decimals, so 1.500 is neither 1500 nor 1,500.
+const DECIMAL_POINT_FORMAT = {
+  sourceGroupSeparator: /(?<=\d)(?<!^0)[, ](?=\d{3}(?!\d))/g,
+  groupSeparator: String.raw`[,'\s]`,
+  decimalMark: String.raw`(?:\.|,(?!\d{3}))`,
+};
 
 const getScriptLetterPattern = defineScriptPattern(
   (scriptClass) => String.raw`(?=\p{L})[${scriptClass}]`,
@@ -77,16 +105,20 @@ export function hasTranslatableText(sentence: string, language: string): boolean
   return prose.search(getScriptLetterPattern(language)) !== -1;
 }
 
-/** Accepts any thousands separator, either decimal mark, and "9 h 30" for "9:30". */
-function createNumberPattern(numberText: string): RegExp {
-  const source = numberText
+/** Accepts other thousands separators and decimal marks, "9 h 30" for "9:30", and "150-". */
+function createNumberPattern(numberText: string, { source, target }: LanguagePair): RegExp {
+  const { sourceGroupSeparator, groupSeparator, decimalMark } =
+    isArabicOrEnglish(source) && isArabicOrEnglish(target) ? DECIMAL_POINT_FORMAT : ANY_FORMAT;
+  const digits = numberText
     .replace(/^[^\d.]+|\D+$/g, '')
-    .replace(/(?<=\d)(?<!^0)[., ](?=\d{3}(?!\d))/g, '')
+    .replace(sourceGroupSeparator, '')
     .replace(/\d+|\D/g, (token) => {
-      if (/\d/.test(token)) return token.replace(/\B(?=(?:\d{3}){1,6}$)/g, "[.,'\\s]?");
-      return /[.,]/.test(token) ? '[.,]' : '\\D{1,4}';
+      if (/\d/.test(token)) return token.replace(/\B(?=(?:\d{3}){1,6}$)/g, `${groupSeparator}?`);
+      return /[.,]/.test(token) ? decimalMark : '\\D{1,4}';
     });
-  return new RegExp(String.raw`(?<!\d[.,]?)${source}(?![.,]?\d)`);
+  const magnitude = String.raw`(?<!\d[.,]?)${digits}(?![.,]?\d)`;
+  const isNegative = /^[-−]/.test(numberText);
+  return new RegExp(isNegative ? String.raw`[-−–]\D?${magnitude}|${magnitude}-` : magnitude);
 }
 
 function createLiteralPattern(text: string): RegExp {
@@ -95,10 +127,15 @@ function createLiteralPattern(text: string): RegExp {
 }
 
 /** Returns the `spans` that `translation` lacks. A span that occurs twice must be there twice. */
-export function findLostSpans(spans: ProtectedSpan[], translation: string): ProtectedSpan[] {
+export function findLostSpans(
+  spans: ProtectedSpan[],
+  translation: string,
+  pair: LanguagePair,
+): ProtectedSpan[] {
   let unmatchedText = normalizeNumbers(translation);
   return spans.filter(({ kind, text }) => {
-    const pattern = kind === 'number' ? createNumberPattern(text) : createLiteralPattern(text);
+    const pattern =
+      kind === 'number' ? createNumberPattern(text, pair) : createLiteralPattern(text);
     const isLost = !pattern.test(unmatchedText);
     unmatchedText = unmatchedText.replace(pattern, '\n');
     return isLost;

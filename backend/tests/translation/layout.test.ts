@@ -19,6 +19,8 @@ test.each([
   ['indentation', 'Soups\n    Lentil', '‹Soups›\n    ‹Lentil›'],
   ['tabs', 'Item\tPrice\nTea\t125', '‹Item›\t‹Price›\n‹Tea›\t125'],
   ['list markers', '1. Open it\n• Close it', '1. ‹Open it›\n• ‹Close it›'],
+  ['loosely spaced list numbers', '1.Open it\n2 - Close it', '1. ‹Open it›\n2 - ‹Close it›'],
+  ["Word's bullets", 'o\tOpen it\n\uF0D8 Close it', 'o\t‹Open it›\n\uF0D8 ‹Close it›'],
   ['a chat timestamp', '[8/1/2027, 9:41 PM] Sara: Come in', '[8/1/2027, 9:41 PM] ‹Sara: Come in›'],
   ['a line without letters', 'Soup\n-----\nTea', '‹Soup›\n-----\n‹Tea›'],
 ])('keeps %s', async (_name, text, expected) => {
@@ -28,6 +30,7 @@ test.each([
 test.each([
   ['en', 'The tenant must return the\nkeys.', 'The tenant must return the keys.'],
   ['en', 'The agree-\nment is void.', 'The agreement is void.'],
+  ['en', 'Open www.example.com/my-\nroom now.', 'Open www.example.com/my-room now.'],
   ['ar', 'يجب على المستأجر إعادة \nالمفاتيح.', 'يجب على المستأجر إعادة المفاتيح.'],
   [
     'zh-Hans',
@@ -39,13 +42,23 @@ test.each([
   expect(engine.calls[0].sentences).toEqual([expected]);
 });
 
-test.each(['وصلت الآن. أين المطار؟', 'وصلت الآن .أين المطار ؟'])(
+test.each(['وصلت الآن. أين المطار؟', 'وصلت الآن .أين المطار ؟', 'وصلت الآن.أين المطار؟؟؟'])(
   'sends %j as two sentences',
   async (text) => {
     const { engine } = await runTranslation(text, FROM_ARABIC);
     expect(engine.inputs).toEqual(['وصلت الآن.', 'أين المطار؟']);
   },
 );
+
+test('separates English sentences typed without a space', async () => {
+  const { engine } = await runTranslation('I came home.Are you late?Call me');
+  expect(engine.inputs).toEqual(['I came home.', 'Are you late?', 'Call me']);
+});
+
+test('adds no space to a user name', async () => {
+  const { engine } = await runTranslation('Sign in as Ahmed.Ali today');
+  expect(engine.inputs).toEqual(['Sign in as Ahmed.Ali today']);
+});
 
 test('adds spaces between sentences translated from Chinese', async () => {
   const options = { source: 'zh-Hans', target: 'en', translateSentence: () => 'Fine.' };

@@ -15,6 +15,8 @@ describe('with a model that corrupts spans', () => {
     ['Call +966 50 123 4567 today', '‹Call› +966 50 123 4567 ‹today›'],
     ['Flight SV1234 leaves at 19:30', '‹Flight› SV1234 ‹leaves at› 19:30'],
     ['Pay $250 by 12/03/2027', '‹Pay› $250 ‹by› 12/03/2027'],
+    ['Send to SA03 8000 0000 6080 1016 7519 now', '‹Send to› SA03 8000 0000 6080 1016 7519 ‹now›'],
+    ['The password is Guest2027', '‹The password is› Guest2027'],
     ['Is it -150?', '‹Is it› -150؟'],
   ])('restores the spans of %j', async (text, expected) => {
     const result = await runTranslation(text, { translateSentence: corruptSpans });
@@ -38,6 +40,8 @@ test.each([
   ['Arabic-Indic digits', 'Pay 125.50 now', 'ادفع ١٢٥٫٥٠ الآن'],
   ['a spelled-out small integer', 'Stay 2 nights', 'ابق ليلتين'],
   ['another time format', 'Come at 9:30', 'Venez à 9 h 30'],
+  ['three decimals', 'Pay 1.500 dinars', 'ادفع ١٫٥٠٠ دينار'],
+  ['a trailing minus sign', 'Balance -150', 'الرصيد 150-'],
   ['reordered numbers', 'Room 307 costs 450', '450 سعر الغرفة 307'],
 ])('accepts a translation with %s', async (_name, text, translation) => {
   const result = await runTranslation(text, { translateSentence: () => translation });
@@ -46,6 +50,9 @@ test.each([
 
 test.each([
   ['a lost decimal point', 'Take 2.50', 'خذ 250'],
+  ['three decimals read as thousands', 'Pay 1.500', 'ادفع 1,500'],
+  ['thousands read as decimals', 'Pay 1500', 'ادفع 1.500'],
+  ['a lost minus sign', 'Balance -150', 'الرصيد 150'],
   ['an added digit', 'Room 307', 'الغرفة 3077'],
   ['lost leading zeros', 'Account 00448800', 'الحساب 448800'],
   ['one of two equal numbers', 'Pay 500 and 500', 'ادفع 500'],
@@ -53,6 +60,18 @@ test.each([
 ])('translates again after %s', async (_name, text, translation) => {
   const { engine } = await runTranslation(text, { translateSentence: () => translation });
   expect(engine.calls).toHaveLength(2);
+});
+
+test('accepts a full stop as the thousands separator of German', async () => {
+  const options = { target: 'de', translateSentence: () => 'Zahle 1.500' };
+  expect((await runTranslation('Pay 1,500', options)).text).toBe('Zahle 1.500');
+});
+
+test('restores the mark of an unread number', async () => {
+  const result = await runTranslation('Tea costs [?] riyals', {
+    translateSentence: (sentence) => sentence.replace('[?]', ''),
+  });
+  expect(result.text).toBe('Tea costs [?] riyals');
 });
 
 test('splits only at the span that was lost', async () => {
