@@ -90,6 +90,16 @@ test('chunks end at sentence boundaries', () => {
   expect(chunks.filter((chunk) => !/^Room.*free\. ?$/.test(chunk))).toEqual([]);
 });
 
+test('a URL that is longer than a chunk is not split', () => {
+  const url = `https://example.com/?token=${'a'.repeat(MAX_CHUNK_LENGTH)}`;
+
+  expect(splitIntoChunks(`Open ${url} now.`)).toContainEqual(expect.stringContaining(url));
+});
+
+test("Word's manual line break between two chunks is kept", () => {
+  expect(joinTranslatedChunks(['شاي\v', 'قهوة'], ['Tea', 'Coffee'], 'en')).toBe('Tea\nCoffee');
+});
+
 test('chunks are bounded and concatenate to the text, whatever is cached', () => {
   const unit = fc.constantFrom('One. ', 'كيف حالك؟ ', '\n', 'word '.repeat(60), '😀'.repeat(300));
   const text = fc.array(unit, { maxLength: 30, size: 'max' }).map((units) => units.join(''));

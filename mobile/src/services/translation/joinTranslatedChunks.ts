@@ -22,5 +22,5 @@ export function joinTranslatedChunks(
 function getWhitespaceBetween(previousChunk: string, nextChunk: string): string {
   const trailing = previousChunk.slice(previousChunk.trimEnd().length);
   const leading = nextChunk.slice(0, nextChunk.length - nextChunk.trimStart().length);
-  return (trailing + leading).replace(/\r\n?|[\u2028\u2029]/g, '\n');
+  return (trailing + leading).replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
 }

@@ -1,6 +1,8 @@
 import { splitAtWords } from '@mafhoom/common/text/splitAtWords';
 import { splitSentences } from '@mafhoom/common/text/splitSentences';
+import { URL_PATTERN } from '@mafhoom/common/text/urlPattern';
 
+/** Only a URL, which is never split, makes a chunk longer. */
 export const MAX_CHUNK_LENGTH = 800;
 
 /**
@@ -36,12 +38,16 @@ export function splitIntoChunks(text: string, cachedChunks: readonly string[] = 
 
 /** Returns the offsets at which a chunk may end, in ascending order. */
 function findBoundaries(text: string): Set<number> {
+  const urls = [...text.matchAll(URL_PATTERN)];
   const boundaries = new Set<number>();
   let offset = 0;
   for (const sentence of splitSentences(text)) {
     for (const part of splitAtWords(sentence, MAX_CHUNK_LENGTH)) {
       offset += part.length;
-      boundaries.add(offset);
+      const isInsideUrl = urls.some(
+        (url) => url.index < offset && offset < url.index + url[0].length,
+      );
+      if (!isInsideUrl) boundaries.add(offset);
     }
   }
   return boundaries;
