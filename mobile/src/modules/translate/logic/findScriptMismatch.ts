@@ -1,11 +1,13 @@
 import { AUTO_DETECT, type TranslateRequest } from '@mafhoom/common/api';
 import { findLanguage } from '@mafhoom/common/languages';
 import { countLettersByScript, type Script } from '@mafhoom/common/text/scripts';
+import { URL_PATTERN } from '@mafhoom/common/text/urlPattern';
 import type { LanguagePair } from './translateState';
 
 /** Low enough for a short Arabic message that names products in Latin letters. */
 const MIN_SOURCE_SCRIPT_SHARE = 0.1;
-const URL_PATTERN = /https?:\/\/\S+/g;
+/** High enough that those product names do not make the same message English. */
+const MIN_LATIN_SOURCE_SCRIPT_SHARE = 1 / 3;
 
 function getScriptShare(letterCounts: Map<Script, number>, language: string): number {
   const script = findLanguage(language)?.script;
@@ -27,7 +29,9 @@ export function findScriptMismatch({
 }: TranslateRequest): LanguagePair | null {
   if (source === AUTO_DETECT || source === target) return null;
   const letterCounts = countLettersByScript(text.replace(URL_PATTERN, ''));
-  if (getScriptShare(letterCounts, source) >= MIN_SOURCE_SCRIPT_SHARE) return null;
+  const isLatinSource = findLanguage(source)?.script === 'Latin';
+  const minShare = isLatinSource ? MIN_LATIN_SOURCE_SCRIPT_SHARE : MIN_SOURCE_SCRIPT_SHARE;
+  if (getScriptShare(letterCounts, source) >= minShare) return null;
   return getScriptShare(letterCounts, target) > 0.5
     ? { source: target, target: source }
     : { source: AUTO_DETECT, target };

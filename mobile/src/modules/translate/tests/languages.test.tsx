@@ -127,6 +127,14 @@ describe('a script that contradicts the picked source', () => {
     expect(getButton('Detect the language')).toBeOnTheScreen();
   });
 
+  test('is reported for Arabic with a Latin name if the source is English', async () => {
+    await renderWithPair('en', 'ar');
+
+    await typeText('اشتريت iPhone جديد من السوق');
+
+    expect(getButton('Translate Arabic to English')).toBeOnTheScreen();
+  });
+
   test('is not reported for Arabic that contains a Latin name', async () => {
     await renderWithPair('ar', 'en');
 
