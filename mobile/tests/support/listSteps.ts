@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { QUERY_DEBOUNCE_MS } from '../../src/components/lists/ListSearchField';
 import { setWindowSize, WINDOW_SIZES } from './device';
 import { advanceTime } from './renderApp';
 
@@ -8,7 +9,7 @@ export function getSearchField() {
 
 export async function searchFor(query: string) {
   fireEvent.changeText(getSearchField(), query);
-  await advanceTime(0);
+  await advanceTime(QUERY_DEBOUNCE_MS);
 }
 
 export async function resizeWindow(sizeName: keyof typeof WINDOW_SIZES) {

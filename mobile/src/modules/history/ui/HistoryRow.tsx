@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../components/text/Icon';
 import { HistoryEntryRow } from '../../../components/translation/ContentRows';
+import { useReopenEntry } from '../../../components/translation/useReopenEntry';
 import { useFormatters } from '../../../i18n/formatters';
 import {
   getSourceLanguage,
@@ -39,6 +40,14 @@ export const HistoryRow = memo(function HistoryRow({
 }: HistoryRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatPair } = useFormatters();
+  const reopenEntry = useReopenEntry();
+
+  function openEntry(): void {
+    // Releasing a mouse at the end of a swipe also counts as a press.
+    if (isSwiped) return;
+    if (onSelect) onSelect(entry.id);
+    else reopenEntry(entry);
+  }
 
   function deleteEntry(): void {
     onSwipe(null);
@@ -61,7 +70,7 @@ export const HistoryRow = memo(function HistoryRow({
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === 'delete') deleteEntry();
         }}
-        {...(onSelect && { onPress: () => onSelect(entry.id) })}
+        onPress={openEntry}
       />
     </SwipeToDelete>
   );
