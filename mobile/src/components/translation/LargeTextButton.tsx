@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import type { LocalizedText } from '../../state/sessionStore';
 import { useStores } from '../../state/storeHooks';
 import type { ColorName } from '../../theme/tokens';
@@ -17,7 +16,6 @@ export function LargeTextButton({
   const { session } = useStores();
 
   function openLargeText(): void {
-    Keyboard.dismiss();
     session.setState({ largeText: { text, language } });
     router.navigate('/large-text');
   }

@@ -1,6 +1,5 @@
 import type { Phrase } from '@mafhoom/common/content/types';
 import { router } from 'expo-router';
-import { Keyboard } from 'react-native';
 
 export function openPhrase({ id, categoryId }: Phrase): void {
   // `openedAt` makes a repeated link differ from the open route, so that it scrolls again.
@@ -10,6 +9,15 @@ export function openPhrase({ id, categoryId }: Phrase): void {
 }
 
 export function openDictionaryEntry(entryId: string): void {
-  Keyboard.dismiss();
   router.navigate(`/more/dictionary/${entryId}`, { withAnchor: true });
+}
+
+/** Opens a screen of the More tab whose back button returns to Translate. */
+export function openFromTranslate(path: `/more/${string}`): void {
+  router.navigate(`${path}?openedFrom=translate`, { withAnchor: true });
+}
+
+/** True for the route that `openFromTranslate` opened, and for the tab that contains it. */
+export function isOpenedFromTranslate({ params }: { params?: { openedFrom?: string } }): boolean {
+  return params?.openedFrom === 'translate';
 }

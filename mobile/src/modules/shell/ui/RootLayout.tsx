@@ -7,9 +7,10 @@ import {
 } from 'expo-router';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { InterfaceDirectionView } from '../../../components/layout/InterfaceDirectionView';
+import { STACK_OPTIONS } from '../../../components/layout/stackOptions';
 import { ToastHost } from '../../../components/overlays/ToastHost';
 import { useStores } from '../../../state/storeHooks';
 import { useTheme } from '../../../theme/ThemeContext';
@@ -40,13 +41,19 @@ export function RootLayout(): ReactNode {
     void setBackgroundColorAsync(theme.colors.background);
   }, [theme]);
 
+  // A screen stays mounted when it loses focus, so its speech and keyboard would continue.
+  function handleNavigation(): void {
+    void stopSpeech();
+    Keyboard.dismiss();
+  }
+
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>
       <ThemeProvider value={createNavigationTheme(theme)}>
         <InterfaceDirectionView style={styles.root}>
           <ToastHost>
-            <Stack screenOptions={{ headerShown: false }} screenListeners={{ state: stopSpeech }}>
+            <Stack screenOptions={STACK_OPTIONS} screenListeners={{ state: handleNavigation }}>
               <Stack.Screen name="(tabs)" />
               <Stack.Screen name="large-text" options={LARGE_TEXT_OPTIONS} />
             </Stack>

@@ -1,6 +1,6 @@
 import { createHistoryEntry } from '@mafhoom/dev/src/sampleData';
 import { screen } from '@testing-library/react-native';
-import { renderApp, setOnline } from '../../../../tests/support/renderApp';
+import { pressControl, renderApp, setOnline } from '../../../../tests/support/renderApp';
 import { typeText } from './translateSteps';
 
 test('offline, matches from the dictionary, phrases and history are listed', async () => {
@@ -31,6 +31,17 @@ test('online, a single word shows an entry for each part of speech', async () =>
 
   expect(screen.getByText('Dictionary · noun')).toBeOnTheScreen();
   expect(screen.getByText('Dictionary · verb')).toBeOnTheScreen();
+});
+
+test('Back returns from a dictionary match to Translate', async () => {
+  const { getPathname } = await renderApp();
+  await typeText('doctor');
+  await pressControl(/^doctor, /);
+  expect(getPathname()).toMatch('/more/dictionary/');
+
+  await pressControl('Back');
+
+  expect(getPathname()).toBe('/');
 });
 
 test('a word of a third language shows no English entry', async () => {

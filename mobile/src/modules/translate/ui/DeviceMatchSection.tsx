@@ -1,8 +1,10 @@
+import type { DictionaryEntry } from '@mafhoom/common/content/types';
 import { isArabicOrEnglish } from '@mafhoom/common/languages';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { openFromTranslate } from '../../../components/translation/contentLinks';
 import {
   DictionaryEntryRow,
   HistoryEntryRow,
@@ -44,7 +46,7 @@ export function DeviceMatchSection({
   return (
     <RowSection title={t('translate.onThisDevice')}>
       {words.map((entry) => (
-        <DictionaryEntryRow key={entry.id} entry={entry} />
+        <WordMatchRow key={entry.id} entry={entry} />
       ))}
       {phrases.map((phrase) => (
         <PhraseRow key={phrase.id} phrase={phrase} />
@@ -60,6 +62,15 @@ export function DeviceMatchSection({
   );
 }
 
+function WordMatchRow({ entry }: { entry: DictionaryEntry }): ReactNode {
+  return (
+    <DictionaryEntryRow
+      entry={entry}
+      onPress={() => openFromTranslate(`/more/dictionary/${entry.id}`)}
+    />
+  );
+}
+
 export function WordSection({ translation }: { translation: Translation }): ReactNode {
   const { t } = useTranslation();
   // French "pain" must not show the English entry.
@@ -70,7 +81,7 @@ export function WordSection({ translation }: { translation: Translation }): Reac
     words.length > 0 && (
       <RowSection title={t('translate.onThisDevice')}>
         {words.map((entry) => (
-          <DictionaryEntryRow key={entry.id} entry={entry} />
+          <WordMatchRow key={entry.id} entry={entry} />
         ))}
       </RowSection>
     )

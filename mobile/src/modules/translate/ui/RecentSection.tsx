@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { NavigationRow } from '../../../components/layout/NavigationRow';
+import { openFromTranslate } from '../../../components/translation/contentLinks';
 import { HistoryEntryRow } from '../../../components/translation/ContentRows';
 import { useHistory } from '../../../state/storeHooks';
 import { RowSection } from './RowSection';
@@ -44,7 +45,7 @@ export function RecentSection(): ReactNode {
           label={t('translate.seeAll')}
           variant="plain"
           isCompact
-          onPress={() => router.navigate('/more/history', { withAnchor: true })}
+          onPress={() => openFromTranslate('/more/history')}
         />
       }
     >

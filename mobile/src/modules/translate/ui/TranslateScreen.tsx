@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/controls/IconButton';
 import { ConnectionBanner } from '../../../components/feedback/ConnectionBanner';
 import { Screen } from '../../../components/layout/Screen';
+import { openFromTranslate } from '../../../components/translation/contentLinks';
 import { SPACING } from '../../../theme/tokens';
 import { useIsTwoColumn } from '../../../theme/useIsTwoColumn';
 import { useTranslateController } from '../logic/useTranslateController';
@@ -21,6 +21,8 @@ export function TranslateScreen(): ReactNode {
     <Screen title={t('titles.app')} actions={<HeaderActions />}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        // The iPhone keyboard covers the tabs, and has no key that closes a multiline field.
+        keyboardDismissMode="interactive"
         contentContainerStyle={[styles.content, isTwoColumn && styles.wideContent]}
       >
         <ConnectionBanner />
@@ -43,13 +45,13 @@ function HeaderActions(): ReactNode {
         label={t('titles.history')}
         icon="time-outline"
         color="textSecondary"
-        onPress={() => router.navigate('/more/history', { withAnchor: true })}
+        onPress={() => openFromTranslate('/more/history')}
       />
       <IconButton
         label={t('titles.favourites')}
         icon="star-outline"
         color="textSecondary"
-        onPress={() => router.navigate('/more/favourites', { withAnchor: true })}
+        onPress={() => openFromTranslate('/more/favourites')}
       />
     </>
   );
