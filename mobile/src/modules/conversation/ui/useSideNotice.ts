@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRecognitionNotice, type Notice } from '../../../components/speech/useRecognitionNotice';
@@ -12,7 +11,6 @@ import type { SideProps } from './sideProps';
 export function useSideNotice({ controller, side, language }: SideProps): Notice | null {
   const { t } = useTranslation();
   const { formatLanguage } = useFormatters();
-  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const support = useRecognition((state) => state.support);
   const micFailure = useRecognition((state) => getMicFailure(state, side, language));
@@ -21,8 +19,6 @@ export function useSideNotice({ controller, side, language }: SideProps): Notice
     findSupportFailure(support, language) ?? micFailure,
   );
 
-  // A notice is announced, also from a tab that is mounted but hidden.
-  if (!isFocused) return null;
   if (speechFailure?.side === side) {
     const languageName = formatLanguage(speechFailure.language);
     return {
