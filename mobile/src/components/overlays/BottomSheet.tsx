@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { DURATION_MS, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { IconButton } from '../controls/IconButton';
+import { useSideInset } from '../layout/useSideInset';
 import { AppText } from '../text/AppText';
 import { ModalLayer, type ModalLayerProps } from './ModalLayer';
 
@@ -27,13 +28,16 @@ interface BottomSheetProps extends ModalLayerProps {
 export function BottomSheet(props: BottomSheetProps): ReactNode {
   const { isOpen, title, onClose, isRotated } = props;
   const styles = useStyles();
-  const paddingTop = useSafeAreaInsets().top + SPACING.xxxl;
+  const insetStyle = {
+    paddingTop: useSafeAreaInsets().top + SPACING.xxxl,
+    paddingHorizontal: useSideInset(),
+  };
   return (
     <ModalLayer
       isOpen={isOpen}
       title={title}
       onClose={onClose}
-      style={[styles.layer, isRotated && styles.rotated, { paddingTop }]}
+      style={[styles.layer, isRotated && styles.rotated, insetStyle]}
     >
       <SheetPanel {...props} />
     </ModalLayer>

@@ -45,7 +45,12 @@ export function ModalLayer({
     >
       {/* A modal is a separate native root on Android, so it needs its own gesture root. */}
       <GestureHandlerRootView>
-        <InterfaceDirectionView style={styles.layer} onAccessibilityEscape={onClose}>
+        <InterfaceDirectionView
+          // A view that is flattened out of the native tree receives no escape gesture.
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          style={styles.layer}
+        >
           <ToastHost>
             <Pressable
               aria-hidden

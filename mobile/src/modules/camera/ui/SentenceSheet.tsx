@@ -54,6 +54,8 @@ export function SentenceSheet({ blocks, block, onSelect }: SentenceSheetProps): 
     <View
       role="region"
       aria-label={t('camera.translation')}
+      // A view that is flattened out of the native tree receives no escape gesture.
+      collapsable={false}
       onAccessibilityEscape={closeSheet}
       style={[
         styles.region,

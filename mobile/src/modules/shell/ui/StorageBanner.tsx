@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/feedback/Banner';
+import { useSideInset } from '../../../components/layout/useSideInset';
 import { useSession, useStores } from '../../../state/storeHooks';
+import { SPACING } from '../../../theme/tokens';
 
 export function StorageBanner(): ReactNode {
   const { t } = useTranslation();
   const { session, writer } = useStores();
   const hasFailedWrite = useSession((state) => state.hasFailedWrite);
   const hasFailedRead = useSession((state) => state.hasFailedRead);
+  const style = { borderRadius: 0, paddingHorizontal: SPACING.md + useSideInset() };
 
   if (hasFailedRead) {
     return (
@@ -19,7 +21,7 @@ export function StorageBanner(): ReactNode {
           label: t('common.close'),
           onPress: () => session.setState({ hasFailedRead: false }),
         }}
-        style={styles.banner}
+        style={style}
       />
     );
   }
@@ -30,12 +32,8 @@ export function StorageBanner(): ReactNode {
         tone="error"
         message={t('shell.writeFailed')}
         action={{ label: t('common.retry'), onPress: () => writer.flushWrites() }}
-        style={styles.banner}
+        style={style}
       />
     )
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { borderRadius: 0 },
-});

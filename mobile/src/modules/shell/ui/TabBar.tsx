@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
+import { useSideInset } from '../../../components/layout/useSideInset';
 import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
 import { createThemedStyles, ThemeContext, useTheme } from '../../../theme/ThemeContext';
@@ -16,6 +17,10 @@ export const TABS = [
   { routeName: 'phrases', titleKey: 'titles.phrases', icon: 'albums' },
   { routeName: 'more', titleKey: 'titles.more', icon: 'ellipsis-horizontal-circle' },
 ] as const;
+
+/** VoiceOver knows a tab only by the `tabbar` trait of its parent, a role that Android rejects. */
+const TAB_LIST_ROLE: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 export function TabBar(props: BottomTabBarProps): ReactNode {
   const theme = useTheme();
@@ -31,6 +36,7 @@ export function TabBar(props: BottomTabBarProps): ReactNode {
 function TabList({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insetStyle = { paddingBottom: insets.bottom, paddingHorizontal: useSideInset() };
 
   function selectTab(routeName: string): void {
     // The active tab's stack listens to this event and returns to its first screen.
@@ -40,8 +46,8 @@ function TabList({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   }
 
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <View role="navigation" style={[styles.bar, insetStyle]}>
+      <View {...TAB_LIST_ROLE} collapsable={false} style={styles.tabs}>
         {TABS.map(({ routeName, titleKey, icon }) => {
           const isActive = state.routes[state.index].name === routeName;
           const color = isActive ? 'accent' : 'textSecondary';

@@ -1,5 +1,6 @@
 import { FakeServices } from '@mafhoom/dev/src/fakes/FakeServices';
 import { screen } from '@testing-library/react-native';
+import { setAppState } from '../../../../tests/support/device';
 import { advanceTime, pressControl, renderApp } from '../../../../tests/support/renderApp';
 import { getStoredRecords } from '../../../../tests/support/storedRecords';
 import { pickLanguage, typeText } from './translateSteps';
@@ -76,6 +77,18 @@ describe('speech', () => {
 
     expect(screen.getByRole('button', { name: 'Listen' })).toBeDisabled();
     expect(screen.getByText(/This device has no Arabic voice/)).toBeOnTheScreen();
+  });
+
+  test('is explicitly enabled, as Android requires, once a voice is installed', async () => {
+    const services = new FakeServices();
+    services.speechOutput.voiceLanguages = ['en'];
+    await renderResult({ services });
+
+    services.speechOutput.voiceLanguages = ['ar', 'en'];
+    await setAppState('active');
+
+    const { accessibilityState } = screen.getByRole('button', { name: 'Listen' }).props;
+    expect(accessibilityState.disabled).toBe(false);
   });
 });
 
