@@ -57,18 +57,16 @@ export function OutputPane({ controller, style }: OutputPaneProps): ReactNode {
 
   const content = renderStatus();
   return (
-    content && (
-      <View style={style}>
-        {content}
-        <LanguagePicker
-          isOpen={isPickerOpen}
-          title={t('languages.translateFrom')}
-          selectedCode={source}
-          hasDetectOption
-          onSelect={confirmSource}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      </View>
-    )
+    <>
+      {content && <View style={style}>{content}</View>}
+      <LanguagePicker
+        isOpen={isPickerOpen}
+        title={t('languages.translateFrom')}
+        selectedCode={source}
+        hasDetectOption
+        onSelect={confirmSource}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
   );
 }
