@@ -25,7 +25,7 @@ export const camera = defineStrings({
   review: { en: 'Review', ar: 'مراجعة' },
   captureFailed: {
     en: 'Could not take the photo. Try again.',
-    ar: 'تعذّر التقاط الصورة. حاول مرة أخرى.',
+    ar: 'تعذّر التقاط الصورة. أعد المحاولة.',
   },
   unreadableImage: {
     en: 'Could not open the image. Choose another one.',

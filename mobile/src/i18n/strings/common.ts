@@ -11,7 +11,7 @@ export const common = defineStrings({
   noResultsTitle: { en: 'No results', ar: 'لا توجد نتائج' },
   noResultsMessage: {
     en: 'Check the spelling, or try the other language.',
-    ar: 'تحقّق من الإملاء، أو ابحث باللغة الأخرى.',
+    ar: 'تحقّق من صحة الكتابة، أو ابحث باللغة الأخرى.',
   },
   showAll: { en: 'Show all', ar: 'عرض الكل' },
   openSettings: { en: 'Open settings', ar: 'فتح إعدادات الجهاز' },

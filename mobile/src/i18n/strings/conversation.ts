@@ -6,7 +6,7 @@ export const conversation = defineStrings({
   speak: { en: 'Speak {{language}}', ar: 'تحدّث باللغة {{language}}' },
   firstUseMessage: {
     en: 'Tap the microphone, or hold it while you talk.',
-    ar: 'المس الميكروفون، أو اضغط عليه مطوّلًا وأنت تتكلم.',
+    ar: 'اضغط على الميكروفون، أو واصل الضغط وأنت تتحدث.',
   },
   pickerTitle: { en: 'Your language', ar: 'لغتك' },
   noRecognition: {

@@ -12,7 +12,7 @@ export const favourites = defineStrings({
   wordEmptyTitle: { en: 'No starred words', ar: 'لا توجد كلمات مفضلة' },
   emptyMessage: {
     en: 'Tap the star on a translation, phrase or word to keep it here.',
-    ar: 'اضغط النجمة بجانب أي ترجمة أو عبارة أو كلمة لتجدها هنا.',
+    ar: 'اضغط على النجمة بجانب أي ترجمة أو عبارة أو كلمة لتجدها هنا.',
   },
   browsePhrases: { en: 'Browse phrases', ar: 'تصفّح العبارات' },
   browseDictionary: { en: 'Browse the dictionary', ar: 'تصفّح القاموس' },

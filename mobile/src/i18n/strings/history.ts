@@ -29,6 +29,6 @@ export const history = defineStrings({
     ar: 'بعض ترجماتك محفوظة في المفضلة، ومسح الكل يحذفها منها أيضًا. لا يمكن التراجع عن ذلك.',
   },
   clearAll: { en: 'Clear all', ar: 'مسح الكل' },
-  keepStarred: { en: 'Keep starred', ar: 'مسح ما عدا المفضلة' },
+  keepStarred: { en: 'Keep starred', ar: 'مسح الكل عدا المفضلة' },
   cleared: { en: 'History cleared', ar: 'تم مسح السجل' },
 });

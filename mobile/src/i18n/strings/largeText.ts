@@ -1,7 +1,7 @@
 import { defineStrings } from '../defineStrings';
 
 export const largeText = defineStrings({
-  closeHint: { en: 'Tap the text to close', ar: 'المس النص للإغلاق' },
+  closeHint: { en: 'Tap the text to close', ar: 'اضغط على النص للإغلاق' },
   fontSize: { en: 'Text size', ar: 'حجم الخط' },
   fontSizeValue: { en: '{{size}} points', ar: 'الحجم {{size}}' },
   sampleLetter: { en: 'A', ar: 'ع' },

@@ -17,7 +17,7 @@ export const microphone = defineStrings({
   },
   consentDetail: {
     en: 'Mafhoom receives only the text and keeps no recording.',
-    ar: 'لا يصل إلى «مفهوم» إلا النص، ولا يحتفظ بأي تسجيل.',
+    ar: 'يتلقى «مفهوم» النص فقط، ولا يحتفظ بأي تسجيل.',
   },
   consentAccept: { en: 'Continue', ar: 'متابعة' },
   nothingHeardTitle: { en: 'Nothing heard', ar: 'لم نسمع شيئًا' },
@@ -28,7 +28,7 @@ export const microphone = defineStrings({
   permissionDeniedTitle: { en: 'Microphone access is off', ar: 'إذن الميكروفون غير مفعّل' },
   permissionDenied: {
     en: 'Allow the microphone and speech recognition to translate your voice.',
-    ar: 'اسمح باستخدام الميكروفون والتعرّف على الكلام لنترجم صوتك.',
+    ar: 'اسمح باستخدام الميكروفون والتعرّف على الكلام لنترجم ما تقوله.',
   },
   unavailableTitle: { en: 'No speech recognition', ar: 'التعرّف على الكلام غير متاح' },
   unavailable: {

@@ -11,7 +11,7 @@ export const privacy = defineStrings({
   textRecipient: { en: 'To Mafhoom’s translation server', ar: 'إلى خادم الترجمة الخاص بنا' },
   textDetail: {
     en: 'Text that you type or say, and text that you choose to translate in a photo, is sent only to be translated. Typed text is sent when you pause. It is not stored, logged or passed on. The server holds your IP address briefly in memory to limit requests.',
-    ar: 'يُرسل ما تكتبه أو تقوله، وما تختار ترجمته من صورة، نصًا لغرض الترجمة فقط. يُرسل المكتوب حين تتوقف عن الكتابة. لا نحفظ النص ولا نسجّله ولا نمرّره إلى أحد. يبقى عنوان IP في ذاكرة الخادم مدة قصيرة لضبط عدد الطلبات.',
+    ar: 'نرسل النص الذي تكتبه أو تنطقه أو تختاره من صورة لغرض الترجمة فقط، ويُرسَل ما تكتبه حين تتوقف عن الكتابة. لا نحفظ النص ولا نسجّله ولا نمرّره إلى أحد. يبقى عنوان IP في ذاكرة الخادم مدة قصيرة لضبط عدد الطلبات.',
   },
   audioTitle: { en: 'Your voice, only if you agree', ar: 'صوتك، بعد موافقتك فقط' },
   audioRecipient: {
@@ -39,13 +39,13 @@ export const privacy = defineStrings({
   metricsRecipient: { en: 'To Google, on iPhone and iPad', ar: 'إلى Google، على آيفون وآيباد' },
   metricsDetail: {
     en: 'Google’s ML Kit helps read photos on your device. It sends Google usage metrics and an installation identifier, never images or text. Mafhoom removes this upload on Android, but cannot on iPhone and iPad.',
-    ar: 'تساعد أداة ML Kit في قراءة الصور على جهازك، وترسل إلى Google إحصاءات استخدام ومعرّفًا للتثبيت، دون أي صور أو نصوص. أزلنا هذا الإرسال على أندرويد، ولا تمكن إزالته على آيفون وآيباد.',
+    ar: 'تساعد أداة ML Kit في قراءة الصور على جهازك، وترسل إلى Google إحصاءات استخدام ومعرّفًا للتثبيت، دون أي صور أو نصوص. أزلنا هذا الإرسال على أندرويد، وتتعذّر إزالته على آيفون وآيباد.',
   },
   keptHeading: { en: 'What stays on your device', ar: 'ما يبقى على جهازك' },
   photosTitle: { en: 'Photos', ar: 'الصور' },
   photosDetail: {
     en: 'Photos are read on your device and never uploaded. Mafhoom deletes its copies when you close the scan.',
-    ar: 'تُقرأ الصور على جهازك ولا تُرفع أبدًا، ويحذف التطبيق نسخه منها حين تغلق الصفحات المصوّرة.',
+    ar: 'تُقرأ الصور على جهازك ولا تُرفع أبدًا، ويحذف التطبيق ما نسخه منها حين تغلق الصفحات المصوّرة.',
   },
   savedTitle: { en: 'History, favourites and settings', ar: 'السجل والمفضلة والإعدادات' },
   savedDetail: {

@@ -17,7 +17,7 @@ export const settings = defineStrings({
   auto: { en: 'Auto', ar: 'تلقائي' },
   speechRate: { en: 'Speech rate', ar: 'سرعة النطق' },
   speechRateValue: { en: '{{percent}}% of normal', ar: '{{percent}}% من السرعة العادية' },
-  playSample: { en: 'Hear a sample', ar: 'استماع إلى مثال' },
+  playSample: { en: 'Hear a sample', ar: 'استماع إلى عيّنة' },
   sample: { en: 'This is how fast I read translations.', ar: 'بهذه السرعة أقرأ لك الترجمات.' },
   autoSpeak: { en: 'Auto-speak in conversation', ar: 'النطق التلقائي في المحادثة' },
   haptics: { en: 'Haptic feedback', ar: 'الاهتزاز عند اللمس' },

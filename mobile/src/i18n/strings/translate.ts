@@ -47,7 +47,7 @@ export const translate = defineStrings({
   cameraShortcut: { en: 'Read a menu or a sign', ar: 'اقرأ قائمة طعام أو لافتة' },
   cameraShortcutDetail: { en: 'Photos never leave your device', ar: 'صورك لا تغادر جهازك' },
   conversationShortcut: { en: 'Talk face to face', ar: 'تحدّث وجهًا لوجه' },
-  conversationShortcutDetail: { en: 'Each of you speaks your own language', ar: 'كلٌّ يتكلم بلغته' },
+  conversationShortcutDetail: { en: 'Each of you speaks your own language', ar: 'كلٌّ يتحدث بلغته' },
   phrasesShortcut: { en: 'Find a ready-made phrase', ar: 'اختر عبارة جاهزة' },
   phrasesShortcutDetail: { en: 'Works without a connection', ar: 'تعمل دون اتصال' },
 });
