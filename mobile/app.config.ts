@@ -67,6 +67,7 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-dark.png', backgroundColor: '#111827' },
       },
     ],
+    './plugins/withAndroidFontScaleChanges',
     './plugins/withAndroidStorageLimit',
     './plugins/withoutAndroidMetricsUpload',
   ],
