@@ -26,7 +26,8 @@ function readPage(context: PageContext): LineReading[] {
 }
 
 function createTextLine({ words, box }: LineReading): TextLine {
-  return { text: joinWords(words), frame: convertBoxToFrame(box), angle: box.angle };
+  const textBox = { ...box, left: words[0].left, right: words[words.length - 1].right };
+  return { text: joinWords(words), frame: convertBoxToFrame(textBox), angle: box.angle };
 }
 
 /** Reads the Arabic and English lines of `image`, in no particular order. */

@@ -27,7 +27,6 @@ import { removeLeaders } from './removeLeaders';
 import { estimateSlant } from './runs';
 import { SpatialIndex } from './SpatialIndex';
 import { splitAtGutters } from './splitAtGutters';
-import { splitStackedLines } from './splitStackedLines';
 
 /** An area that may be one line of text. Candidates of different passes overlap. */
 export interface LineCandidate {
@@ -47,36 +46,20 @@ interface DetectionPass {
   /** A higher factor separates letters from what they touch, and loses thin strokes. */
   deviationFactor: number;
   minHeight: number;
-  splitsLines: boolean;
 }
 
-const CHROMA_PASS: DetectionPass = {
-  pixelSize: 2,
-  deviationFactor: 0.5,
-  minHeight: 9,
-  splitsLines: false,
-};
-const BODY_TEXT_PASS: DetectionPass = {
-  pixelSize: 1,
-  deviationFactor: 0.45,
-  minHeight: 9,
-  splitsLines: false,
-};
-const HEADING_PASS: DetectionPass = {
-  pixelSize: 4,
-  deviationFactor: 0.5,
-  minHeight: 14,
-  splitsLines: false,
-};
+const CHROMA_PASS: DetectionPass = { pixelSize: 2, deviationFactor: 0.5, minHeight: 9 };
+const BODY_TEXT_PASS: DetectionPass = { pixelSize: 1, deviationFactor: 0.45, minHeight: 9 };
+const HEADING_PASS: DetectionPass = { pixelSize: 4, deviationFactor: 0.5, minHeight: 28 };
 const PASSES_BY_CHANNEL = new Map<Channel, DetectionPass[]>([
   [
     LUMINANCE,
     [
       BODY_TEXT_PASS,
-      { pixelSize: 2, deviationFactor: 0.85, minHeight: 12, splitsLines: true },
+      { pixelSize: 2, deviationFactor: 0.85, minHeight: 12 },
       HEADING_PASS,
-      { pixelSize: 1, deviationFactor: 1.1, minHeight: 9, splitsLines: true },
-      { pixelSize: 0.5, deviationFactor: 0.6, minHeight: 14, splitsLines: true },
+      { pixelSize: 1, deviationFactor: 1.1, minHeight: 9 },
+      { pixelSize: 0.5, deviationFactor: 0.6, minHeight: 14 },
     ],
   ],
   [RED_GREEN, [CHROMA_PASS]],
@@ -106,8 +89,7 @@ function getPriority({ box, contrast }: Fragment, clutter: number): number {
 }
 
 function buildLines(components: readonly Component[], pass: DetectionPass): Fragment[] {
-  const fragments = groupFragments(removeLeaders(components));
-  const lines = growLines(pass.splitsLines ? fragments.flatMap(splitStackedLines) : fragments);
+  const lines = growLines(groupFragments(removeLeaders(components)));
   return splitAtGutters(lines, components).filter(
     ({ box, pixelCount }) =>
       getHeight(box) >= pass.minHeight && pixelCount >= MIN_FILL_RATIO * getArea(box),

@@ -8,6 +8,7 @@ import type { TextBlock, TextLine } from '../types';
 import { groupParagraphs } from './groupParagraphs';
 import { groupRegions } from './groupRegions';
 import { groupRows, type Row } from './groupRows';
+import { joinLineParts } from './joinLineParts';
 import {
   findTextScript,
   getSubstringBox,
@@ -114,10 +115,8 @@ export function buildTextBlocks(lines: TextLine[]): TextBlock[] {
     lines.map((line) => ({ ...line, text: line.text.trim() })).filter(({ text }) => text !== ''),
   );
   const direction = getPageDirection(positionedLines);
-  const regions = sortInReadingOrder(
-    groupRegions(groupRows(positionedLines, direction)),
-    direction,
-  );
+  const rows = groupRows(joinLineParts(positionedLines), direction);
+  const regions = sortInReadingOrder(groupRegions(rows), direction);
   return groupParagraphs(regions)
     .flatMap(splitParagraph)
     .map((segment, index) => ({

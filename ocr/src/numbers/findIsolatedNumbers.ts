@@ -17,11 +17,12 @@ import { countDigits, createNumberWord, getMeanScore, type Word } from '../recog
 import { getWeightedMedian } from '../statistics';
 import { readNumbers } from './readNumbers';
 
+const MAX_CLUTTER = 0.2;
 const MAX_ASPECT_RATIO = 14;
 /** Height of a price relative to its item, whose box includes ascenders and descenders. */
 const MIN_RELATIVE_HEIGHT = 0.33;
 const MAX_RELATIVE_HEIGHT = 1.6;
-const MAX_INK_DIFFERENCE = 0.5;
+const MAX_INK_DIFFERENCE = 0.8;
 /** Away from any row of text, only candidates of this priority and height are read. */
 const MIN_STANDALONE_PRIORITY = 600;
 const MIN_STANDALONE_HEIGHT = 12;
@@ -103,9 +104,11 @@ export function findIsolatedNumbers(
   const otherMarks: LineReading[] = [];
   for (const candidate of candidates) {
     const { box, clutter, priority } = candidate;
-    if (clutter >= MAX_CLEAN_CLUTTER || getWidth(box) > MAX_ASPECT_RATIO * getHeight(box)) continue;
+    if (clutter > MAX_CLUTTER || getWidth(box) > MAX_ASPECT_RATIO * getHeight(box)) continue;
     const isProminent =
-      priority >= MIN_STANDALONE_PRIORITY && getHeight(box) >= MIN_STANDALONE_HEIGHT;
+      clutter < MAX_CLEAN_CLUTTER &&
+      priority >= MIN_STANDALONE_PRIORITY &&
+      getHeight(box) >= MIN_STANDALONE_HEIGHT;
     if (!isProminent && !isOnRow(candidate)) continue;
     if ([...lines, ...numbers].some((line) => areOverlapping(line.box, box))) continue;
     if (context.budget.checkExpired()) break;

@@ -14,6 +14,7 @@ import {
   mergeWords,
   type Word,
 } from '../recognition/words';
+import { measureSharpness } from './measureSharpness';
 
 // In line heights.
 /** The digit ٠ is a dot, which detection can leave outside the line's box. */
@@ -24,6 +25,8 @@ const NUMBER_MARGIN = 0.06;
 /** Each number is read from all of these crops. */
 const NUMBER_CROPS: Partial<CropOptions>[] = [{ stretch: 1.25 }, { whitePoint: 0.6 }];
 
+/** Blur removes a decimal point or a ٠ before it makes the other digits illegible. */
+const MIN_SHARPNESS = 50;
 /** Some fonts draw a decimal point like ٠, so that ١٣٠٢٥ may be 13.25. ٢٠٢٥ is a year. */
 const AMBIGUOUS_ZERO_PATTERN = /^(?!٢٠٢٥)[١-٩][٠-٩]?٠(?:٢٥|٥٠|٧٥|٩٥|٩٩)$/;
 
@@ -59,7 +62,9 @@ function findNumberWords(context: PageContext, line: LineReading): Word[] {
     );
     if (number.text === UNREAD_NUMBER && otherReadings.every((text) => text === '')) return [];
     const texts = [number.text, ...otherReadings].filter((text) => /^[٠-٩]\S*$/.test(text));
-    const isCertain = new Set(texts).size === 1 && !AMBIGUOUS_ZERO_PATTERN.test(texts[0]);
+    const isSharp = measureSharpness(cropLine(context.image, area, DEFAULT_CROP)) >= MIN_SHARPNESS;
+    const isCertain =
+      isSharp && new Set(texts).size === 1 && !AMBIGUOUS_ZERO_PATTERN.test(texts[0]);
     return { ...number, text: isCertain ? texts[0] : UNREAD_NUMBER };
   });
 }
