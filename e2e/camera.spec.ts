@@ -141,6 +141,22 @@ test('no request carries image data', async ({ page, context }) => {
   }
 });
 
+test('launch loads no recognition code', async ({ page }) => {
+  const scripts: Promise<string>[] = [];
+  page.on('response', (response) => {
+    if (response.request().resourceType() !== 'script') return;
+    scripts.push(page.request.get(response.url()).then((script) => script.text()));
+  });
+  const isRecognizerLoaded = async () =>
+    (await Promise.all(scripts)).some((script) => script.includes('createWorkerRecognizer'));
+
+  await openApp(page);
+  expect(await isRecognizerLoaded()).toBe(false);
+
+  await page.getByRole('tab', { name: 'Camera' }).tap();
+  await expect.poll(isRecognizerLoaded).toBe(true);
+});
+
 test('recognition works offline', async ({ page }) => {
   await reviewMenu(page);
   await tapButton(page, 'Back');

@@ -2,16 +2,23 @@ import type { ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { PageRecognizer, TextRecognitionService } from '../TextRecognitionService';
 
-/** Defers `importRecognizer`, which returns the same recognizer on each call, until first use. */
+/** Defers `importRecognizer` until first use, and calls it again only if it failed. */
 export function createLazyTextRecognition(
   importRecognizer: () => Promise<PageRecognizer>,
 ): TextRecognitionService {
   const store = createStore<{ recognizer?: PageRecognizer }>(() => ({}));
+  let recognizerImport: Promise<PageRecognizer> | undefined;
 
   async function loadRecognizer(): Promise<PageRecognizer> {
-    const recognizer = await importRecognizer();
-    store.setState({ recognizer });
-    return recognizer;
+    try {
+      recognizerImport ??= importRecognizer();
+      const recognizer = await recognizerImport;
+      store.setState({ recognizer });
+      return recognizer;
+    } catch (error) {
+      recognizerImport = undefined;
+      throw error;
+    }
   }
 
   function Host(): ReactNode {

@@ -24,6 +24,16 @@ test("preloading mounts the recognizer's host", async () => {
   expect(screen.getByTestId('host')).toBeOnTheScreen();
 });
 
+test('a page that arrives during the preload uses the same recognizer', async () => {
+  const importRecognizer = jest.fn().mockResolvedValue(RECOGNIZER);
+  const service = createLazyTextRecognition(importRecognizer);
+
+  service.preloadRecognizer();
+  await service.recognizePage(IMAGE);
+
+  expect(importRecognizer).toHaveBeenCalledTimes(1);
+});
+
 test('a page is recognized after a failed preload', async () => {
   const importRecognizer = jest
     .fn()
@@ -31,7 +41,7 @@ test('a page is recognized after a failed preload', async () => {
     .mockResolvedValue(RECOGNIZER);
   const service = createLazyTextRecognition(importRecognizer);
 
-  service.preloadRecognizer();
+  await act(async () => service.preloadRecognizer());
 
   expect(await service.recognizePage(IMAGE)).toBe(PAGE_TEXT);
 });

@@ -1,5 +1,7 @@
 import { File, Paths } from 'expo-file-system';
-import { devicePageRecognizer } from '../device/devicePageRecognizer';
+import { readDataUrl } from '../device/readDataUrl';
+import { recognizeWithMlKit } from '../device/recognizeWithMlKit';
+import { createPageRecognizer } from '../recognition/createPageRecognizer';
 
 const mockRecognizeWithTesseract = jest.fn();
 const mockRecognizeWithMlKit = jest.fn();
@@ -44,7 +46,7 @@ function setRecognizedRows(rows: Record<string, string[]>, isComplete = true) {
 async function recognizePage() {
   const file = new File(Paths.cache, 'page.jpg');
   file.write('pixels');
-  const pageText = await devicePageRecognizer.recognizePage({
+  const pageText = await createPageRecognizer({ readDataUrl, recognizeWithMlKit }).recognizePage({
     uri: file.uri,
     width: 1200,
     height: 1600,
