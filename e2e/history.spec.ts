@@ -78,3 +78,16 @@ test('a vertical drag on a row scrolls the list', async ({ page }) => {
 
   await expect(getRow(page, 'Room 30')).not.toBeInViewport();
 });
+
+test('rotating right after a keystroke still shows its results', async ({ page }) => {
+  await openApp(page, '/more/history', { translations });
+
+  for (let repetition = 0; repetition < 5; repetition++) {
+    await page.getByRole('searchbox').fill('coffee');
+    await page.setViewportSize({ width: 390, height: 844 });
+    await expect(getRow(page, 'Green tea')).toBeHidden();
+    await page.getByRole('searchbox').clear();
+    await page.setViewportSize({ width: 844, height: 390 });
+    await expect(getRow(page, 'Green tea')).toBeVisible();
+  }
+});

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
+import { ListCell } from './ListCell';
 
 /** In a lower window, or with larger text, a pinned toolbar would leave no room for the rows. */
 const MIN_HEIGHT_FOR_PINNED_TOOLBAR = 520;
@@ -49,6 +50,7 @@ export function ContentList<Item>({
       <FlashList
         ref={listRef}
         drawDistance={DRAW_DISTANCE}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={
           <>
             {!isToolbarPinned && toolbarView}
