@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Touchable, type TouchableProps } from '../../../components/controls/Touchable';
 import { AppText } from '../../../components/text/AppText';
 import { Icon, type IconName } from '../../../components/text/Icon';
@@ -7,11 +7,11 @@ import type { LocalizedText } from '../../../state/sessionStore';
 import { useTheme } from '../../../theme/ThemeContext';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { getContentFontSize } from '../../../theme/typography';
+import { useIsTablet } from '../../../theme/useIsTablet';
 import type { Side } from '../logic/conversationTurn';
 import { SIDE_COLORS } from './sideProps';
 
-/** A window whose shorter edge reaches this is a tablet, which is read from across a table. */
-const MIN_TABLET_EDGE = 600;
+/** A tablet is read from across a table. */
 const TABLET_FONT_SIZES = { emphasized: 36, main: 24, secondary: 18 } as const;
 
 interface BubbleProps {
@@ -36,11 +36,9 @@ export function Bubble({
   buttonProps,
 }: BubbleProps): ReactNode {
   const { colors } = useTheme();
-  const { width, height } = useWindowDimensions();
-  const fontSizes =
-    Math.min(width, height) >= MIN_TABLET_EDGE
-      ? TABLET_FONT_SIZES
-      : ({ emphasized: getContentFontSize(mainText.text), main: 18, secondary: 14 } as const);
+  const fontSizes = useIsTablet()
+    ? TABLET_FONT_SIZES
+    : ({ emphasized: getContentFontSize(mainText.text), main: 18, secondary: 14 } as const);
   const { main, onMain, onContainer } = SIDE_COLORS[side];
   const isOwn = speaker === side;
   const color = isOwn ? onMain : onContainer;

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { NavigationRow } from '../../../components/layout/NavigationRow';
 import { RowGroup } from '../../../components/layout/RowGroup';
 import { Screen } from '../../../components/layout/Screen';
@@ -10,17 +10,16 @@ import { Icon } from '../../../components/text/Icon';
 import { useFavourites, useHistory, useStores } from '../../../state/storeHooks';
 import { SPACING } from '../../../theme/tokens';
 import { useHasLargeFont } from '../../../theme/useHasLargeFont';
+import { useIsTablet } from '../../../theme/useIsTablet';
 import { useIsTwoColumn } from '../../../theme/useIsTwoColumn';
 import { CollectionCard } from './CollectionCard';
 import { DictionaryCard } from './DictionaryCard';
 
-/** A phone in landscape also has two columns, but no room for stacked cards. */
-const MIN_TABLET_HEIGHT = 600;
-
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const isTwoColumn = useIsTwoColumn();
-  const isTablet = useWindowDimensions().height >= MIN_TABLET_HEIGHT && isTwoColumn;
+  // A phone in landscape also has two columns, but no room for stacked cards.
+  const isTablet = useIsTablet() && isTwoColumn;
   const isStacked = useHasLargeFont() || isTablet;
   const entryCount = useHistory(({ entries }) => entries.length);
   const { findEntry } = useStores().history.getState();
