@@ -6,6 +6,7 @@ import { secureHeaders } from 'hono/secure-headers';
 import type { Logger } from 'pino';
 import { ApiError } from './ApiError';
 import type { TranslationEngine } from './engine/TranslationEngine';
+import { preventCaching } from './middleware/cacheControl';
 import { handleError } from './middleware/errorHandler';
 import { limitRequestRate, type RateLimitSettings } from './middleware/rateLimit';
 import { logRequests } from './middleware/requestLogger';
@@ -31,6 +32,7 @@ export async function createApp(options: AppOptions): Promise<Hono> {
   // The ID is logged, so a limitLength of 0 discards one that the client supplies.
   app.use(requestId({ limitLength: 0 }));
   app.use(secureHeaders());
+  app.use(preventCaching());
   app.use(logRequests(logger));
   app.use(except('/health', limitRequestRate(settings)));
   app.use(limitRequestDuration());

@@ -72,6 +72,14 @@ describe('response headers', () => {
     expect(headers.get('X-Content-Type-Options')).toBe('nosniff');
   });
 
+  it('forbid caching a translation', async () => {
+    const { sendRequest } = await createTestApp();
+
+    const { headers } = await sendRequest('/translate', { body: VALID_REQUEST });
+
+    expect(headers.get('Cache-Control')).toBe('no-store');
+  });
+
   it('allow no cross-origin request by default', async () => {
     const { sendRequest } = await createTestApp();
 
