@@ -19,7 +19,7 @@ def list_debian_patterns(names: str) -> list[str]:
     return [f"usr/share/fonts/*/*/{name}.[ot]tf" for name in names.split()]
 
 
-# One glob pattern per family. Families that draw other shapes at the digits' code points are omitted.
+# One glob pattern per family. Outline fonts and fonts with misdrawn digits are omitted.
 FAMILY_PATTERNS = {
     "train": [
         # Listed twice because contemporary designs are common on menus and rare in Debian.

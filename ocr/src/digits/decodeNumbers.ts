@@ -19,8 +19,8 @@ interface CharacterReading {
 }
 
 /** A number is read only if it has the same characters at both of these probabilities. */
-const LENIENT_THRESHOLD = 0.25;
-const STRICT_THRESHOLD = 0.6;
+const LENIENT_THRESHOLD = 0.15;
+const STRICT_THRESHOLD = 0.8;
 const MIN_CHARACTER_CONFIDENCE = 0.8;
 /** Below this peak `numberProbability`, a span is taken for letters that resemble digits. */
 const MIN_NUMBER_PROBABILITY = 0.9;
