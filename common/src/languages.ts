@@ -11,6 +11,11 @@ export interface Language {
   script: Script;
 }
 
+export interface LanguagePair {
+  source: string;
+  target: string;
+}
+
 export type TextDirection = 'ltr' | 'rtl';
 
 export const LANGUAGES = languageTable as readonly Language[];

@@ -1,12 +1,9 @@
-/** One model's direction. English is always the source or the target. */
-export interface LanguagePair {
-  source: string;
-  target: string;
-}
+import type { LanguagePair } from '@mafhoom/common/languages';
 
 export interface TranslationEngine {
   /**
    * Returns one translation per element of `sentences`, in the same order.
+   * `pair` is one model's direction, so English is its source or its target.
    * Rejects, and drops the remaining work, when `signal` aborts.
    */
   translateSentences(

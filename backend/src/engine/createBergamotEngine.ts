@@ -1,10 +1,11 @@
 import { availableParallelism } from 'node:os';
+import type { LanguagePair } from '@mafhoom/common/languages';
 import { findInstalledModel, getModelName } from '../models/modelFiles';
 import type { Settings } from '../settings';
 import { compileRuntime } from './bergamotRuntime';
 import { ModelNotInstalledError } from './errors';
 import { startThreadWorker } from './ModelWorker';
-import type { LanguagePair, TranslationEngine } from './TranslationEngine';
+import type { TranslationEngine } from './TranslationEngine';
 import { WorkerPool } from './WorkerPool';
 import type { WorkerThreadData } from './workerThread';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
-import type { LanguagePair } from '../engine/TranslationEngine';
+import type { LanguagePair } from '@mafhoom/common/languages';
 import { computeSha256, downloadFile } from './downloadFile';
 import { getModelName } from './modelFiles';
 import { MODEL_MANIFEST, type ManifestFile, type ModelManifest } from './modelManifest';

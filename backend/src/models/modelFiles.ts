@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { LanguagePair } from '../engine/TranslationEngine';
+import type { LanguagePair } from '@mafhoom/common/languages';
 import { ALL_PAIRS } from './modelManifest';
 
 export interface InstalledModel {

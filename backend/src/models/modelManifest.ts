@@ -1,5 +1,4 @@
-import { LANGUAGES } from '@mafhoom/common/languages';
-import type { LanguagePair } from '../engine/TranslationEngine';
+import { LANGUAGES, type LanguagePair } from '@mafhoom/common/languages';
 import manifest from './manifest.json';
 
 /** `path` names a gzip file under the base URL. `size` and `sha256` describe its contents. */

@@ -6,9 +6,10 @@ import {
   type TranslateResponse,
   UNDETERMINED_LANGUAGE,
 } from '@mafhoom/common/api';
+import type { LanguagePair } from '@mafhoom/common/languages';
 import { createLanguageDetector } from '../detection/createLanguageDetector';
 import { ModelNotInstalledError } from '../engine/errors';
-import type { LanguagePair, TranslationEngine } from '../engine/TranslationEngine';
+import type { TranslationEngine } from '../engine/TranslationEngine';
 import { normalizeEncoding, normalizeSpelling } from './normalizeText';
 import { segmentLayout } from './segmentLayout';
 import { translateSegments } from './segments';

@@ -1,6 +1,5 @@
-import { isWrittenWithoutSpaces } from '@mafhoom/common/languages';
+import { isWrittenWithoutSpaces, type LanguagePair } from '@mafhoom/common/languages';
 import { createCharacterMapper } from '@mafhoom/common/text/characters';
-import type { LanguagePair } from '../engine/TranslationEngine';
 import { getScript } from './languageScripts';
 import {
   findLostSpans,

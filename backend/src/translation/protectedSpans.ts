@@ -1,6 +1,5 @@
-import { isArabicOrEnglish } from '@mafhoom/common/languages';
+import { isArabicOrEnglish, type LanguagePair } from '@mafhoom/common/languages';
 import { UNREAD_NUMBER_PATTERN } from '@mafhoom/common/text/sentencePunctuation';
-import type { LanguagePair } from '../engine/TranslationEngine';
 import { ADDRESS_PATTERN } from './addresses';
 import { defineScriptPattern } from './languageScripts';
 import { normalizeNumbers } from './normalizeText';

@@ -1,6 +1,6 @@
 import { MAX_TEXT_LENGTH } from '@mafhoom/common/api';
+import type { LanguagePair } from '@mafhoom/common/languages';
 import { splitAtWords } from '@mafhoom/common/text/splitAtWords';
-import type { LanguagePair } from '../engine/TranslationEngine';
 import { TextTooComplexError } from './errors';
 import { defineScriptPattern } from './languageScripts';
 import { isolateUntranslatableText } from './preserveSpans';

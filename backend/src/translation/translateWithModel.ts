@@ -1,4 +1,5 @@
-import type { LanguagePair, TranslationEngine } from '../engine/TranslationEngine';
+import type { LanguagePair } from '@mafhoom/common/languages';
+import type { TranslationEngine } from '../engine/TranslationEngine';
 import { normalizeCase } from './normalizeCase';
 import { isolateUntranslatableText, translatePreservingSpans } from './preserveSpans';
 import { repairOutput } from './repairOutput';

@@ -1,6 +1,6 @@
 import { PHRASES } from '@mafhoom/common/content/phrases';
+import type { LanguagePair } from '@mafhoom/common/languages';
 import { normalizeForSearch } from '@mafhoom/common/text/normalizeForSearch';
-import type { LanguagePair } from '../engine/TranslationEngine';
 
 // A phrase that starts like this is a question also without its question mark.
 const INTERROGATIVE_START =

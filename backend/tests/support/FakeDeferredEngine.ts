@@ -1,5 +1,6 @@
 import { EventEmitter, once } from 'node:events';
-import type { LanguagePair, TranslationEngine } from '../../src/engine/TranslationEngine';
+import type { LanguagePair } from '@mafhoom/common/languages';
+import type { TranslationEngine } from '../../src/engine/TranslationEngine';
 
 interface EngineCall {
   signal: AbortSignal;

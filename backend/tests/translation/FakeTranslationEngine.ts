@@ -1,4 +1,5 @@
-import type { LanguagePair, TranslationEngine } from '../../src/engine/TranslationEngine';
+import type { LanguagePair } from '@mafhoom/common/languages';
+import type { TranslationEngine } from '../../src/engine/TranslationEngine';
 
 export type TranslateSentence = (sentence: string, pair: LanguagePair) => string;
 

@@ -2,7 +2,7 @@ import {
   createBergamotEngine,
   type BergamotEngine,
 } from '@mafhoom/backend/engine/createBergamotEngine';
-import type { LanguagePair, TranslationEngine } from '@mafhoom/backend/engine/TranslationEngine';
+import type { TranslationEngine } from '@mafhoom/backend/engine/TranslationEngine';
 import { createProgressPrinter } from '@mafhoom/backend/models/installLanguages';
 import { installModel } from '@mafhoom/backend/models/installModel';
 import {
@@ -13,6 +13,7 @@ import {
 import { ARABIC_PAIRS, type ModelManifest } from '@mafhoom/backend/models/modelManifest';
 import { formatError } from '@mafhoom/backend/runCommand';
 import type { Settings } from '@mafhoom/backend/settings';
+import type { LanguagePair } from '@mafhoom/common/languages';
 import { stubEngine } from '../stubs/stubEngine';
 
 interface DevEngineOptions {

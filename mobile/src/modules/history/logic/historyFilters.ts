@@ -1,12 +1,8 @@
+import type { LanguagePair } from '@mafhoom/common/languages';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import { groupIntoSections, type ListSection } from '../../../components/lists/listSections';
 import { getSourceLanguage, type HistoryEntry } from '../../../state/historyEntry';
-
-export interface LanguagePair {
-  source: string;
-  target: string;
-}
 
 /** Local calendar days, including today. */
 const DAY_COUNTS = { today: 1, week: 7, month: 30 };

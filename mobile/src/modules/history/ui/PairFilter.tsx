@@ -1,3 +1,4 @@
+import type { LanguagePair } from '@mafhoom/common/languages';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
@@ -9,7 +10,7 @@ import { useFormatters } from '../../../i18n/formatters';
 import { useHistory, usePlayHaptic } from '../../../state/storeHooks';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
-import { getPairKey, listPairs, type LanguagePair } from '../logic/historyFilters';
+import { getPairKey, listPairs } from '../logic/historyFilters';
 
 interface PairFilterProps {
   /** Null for all pairs. */

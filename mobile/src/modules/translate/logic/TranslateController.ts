@@ -1,5 +1,9 @@
 import { MAX_TEXT_LENGTH, type TranslateRequest } from '@mafhoom/common/api';
-import { getPartnerLanguage, isArabicOrEnglish } from '@mafhoom/common/languages';
+import {
+  getPartnerLanguage,
+  isArabicOrEnglish,
+  type LanguagePair,
+} from '@mafhoom/common/languages';
 import { createStore } from 'zustand';
 import { isTranslated, type TranslationResult } from '../../../services/translation/textTranslator';
 import type { Stores } from '../../../state/createStores';
@@ -14,7 +18,6 @@ import { limitEdit } from './limitEdit';
 import {
   EMPTY_STATE,
   getSwappedPair,
-  type LanguagePair,
   type TranslateState,
   type TranslateStatus,
 } from './translateState';

@@ -1,8 +1,7 @@
 import { AUTO_DETECT, type TranslateRequest } from '@mafhoom/common/api';
-import { findLanguage } from '@mafhoom/common/languages';
+import { findLanguage, type LanguagePair } from '@mafhoom/common/languages';
 import { countLettersByScript, type Script } from '@mafhoom/common/text/scripts';
 import { URL_PATTERN } from '@mafhoom/common/text/urlPattern';
-import type { LanguagePair } from './translateState';
 
 /** Low enough for a short Arabic message that names products in Latin letters. */
 const MIN_SOURCE_SCRIPT_SHARE = 0.1;

@@ -1,11 +1,6 @@
 import { AUTO_DETECT } from '@mafhoom/common/api';
-import { isLanguageCode } from '@mafhoom/common/languages';
+import { isLanguageCode, type LanguagePair } from '@mafhoom/common/languages';
 import type { Translation } from '../../../state/historyEntry';
-
-export interface LanguagePair {
-  source: string;
-  target: string;
-}
 
 export type TranslateStatus =
   | { kind: 'empty' }

@@ -1,10 +1,10 @@
 import { AUTO_DETECT } from '@mafhoom/common/api';
+import type { LanguagePair } from '@mafhoom/common/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { PromptCard } from '../../../components/translation/PromptCard';
 import { useFormatters } from '../../../i18n/formatters';
-import type { LanguagePair } from '../logic/translateState';
 
 interface ScriptMismatchPromptProps {
   source: string;
