@@ -28,6 +28,7 @@ export class FakeServices implements Services {
   readonly album = new FakeAlbum(this.pageImages);
   readonly camera = new FakeCamera(this.pageImages);
   readonly proxy = createProxyClient(STUB_PROXY_URL);
+  nativeColorScheme = 'unspecified';
   readonly share = new FakeShare();
   readonly speechOutput = new FakeSpeechOutput();
   readonly speechRecognition = new FakeSpeechRecognition();
@@ -37,5 +38,9 @@ export class FakeServices implements Services {
 
   readonly openSystemSettings = async (): Promise<void> => {
     this.systemSettingsOpenCount++;
+  };
+
+  readonly setNativeColorScheme = (scheme: string): void => {
+    this.nativeColorScheme = scheme;
   };
 }

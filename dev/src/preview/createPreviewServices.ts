@@ -12,6 +12,8 @@ export function createPreviewServices(proxyUrl: string): Services {
     layoutDirection: previewLayoutDirection,
     openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
     pageImages: previewPageImages,
+    // A browser has no native parts to theme.
+    setNativeColorScheme: () => {},
     speechRecognition: new StubSpeechRecognition(
       new URLSearchParams(window.location.search).get('recognition'),
     ),

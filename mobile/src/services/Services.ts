@@ -80,6 +80,8 @@ export interface Services {
   openSystemSettings(): Promise<void>;
   pageImages: PageImageService;
   proxy: ProxyClient;
+  /** Sets the theme of native parts, such as the share sheet. `unspecified` follows the system. */
+  setNativeColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
   share: ShareService;
   speechOutput: SpeechOutputService;
   speechRecognition: SpeechRecognitionService;

@@ -23,7 +23,7 @@ export function AppTextInput({
   style,
   ...inputProps
 }: AppTextInputProps): ReactNode {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   const interfaceLanguage = useInterfaceLanguage();
   const direction = inferTextDirection(value) ?? getLanguageDirection(interfaceLanguage);
   const fontLanguage = (value && language) || (direction === 'rtl' ? 'ar' : 'en');
@@ -33,7 +33,6 @@ export function AppTextInput({
       value={value}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
-      keyboardAppearance={scheme}
       style={[
         styles.input,
         getFontStyle(fontLanguage, size, 400),

@@ -4,7 +4,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
-import { Share } from 'react-native';
+import { Appearance, Share } from 'react-native';
 import type { LocaleService, Services } from '../Services';
 import { createProxyClient } from '../translation/proxyClient';
 import { deviceAlbum } from './deviceAlbum';
@@ -39,6 +39,7 @@ export function createDeviceServices(proxyUrl: string): Services {
     openSystemSettings: openSettings,
     pageImages: devicePageImages,
     proxy: createProxyClient(proxyUrl),
+    setNativeColorScheme: Appearance.setColorScheme,
     share: { shareText: async (message) => void (await Share.share({ message })) },
     speechOutput: createDeviceSpeechOutput(locale),
     speechRecognition: createDeviceSpeechRecognition(locale),

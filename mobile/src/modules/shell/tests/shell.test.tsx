@@ -44,6 +44,12 @@ describe('launch', () => {
     expect(services.layoutDirection.nativeDirection).toBe('rtl');
   });
 
+  test('applies the chosen theme to native parts', async () => {
+    const { services } = await renderApp({ storedData: { settings: { theme: 'dark' } } });
+
+    expect(services.nativeColorScheme).toBe('dark');
+  });
+
   test('reloads only once if the native direction does not change', async () => {
     const services = createArabicDevice();
     jest.spyOn(services.layoutDirection, 'isDirectionApplied').mockReturnValue(false);

@@ -5,8 +5,7 @@ import {
   ThemeProvider,
   type Theme as NavigationTheme,
 } from 'expo-router';
-import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { InterfaceDirectionView } from '../../../components/layout/InterfaceDirectionView';
@@ -17,6 +16,7 @@ import { useTheme } from '../../../theme/ThemeContext';
 import { DURATION_MS, type Theme } from '../../../theme/tokens';
 import { useDeviceStatus } from '../logic/useDeviceStatus';
 import { useLaunch } from '../logic/useLaunch';
+import { useNativeTheme } from '../logic/useNativeTheme';
 
 /** A card, because iOS presents no modal while a sheet closes. A back swipe would take slider drags. */
 const LARGE_TEXT_OPTIONS = {
@@ -35,11 +35,7 @@ export function RootLayout(): ReactNode {
   const { stopSpeech } = useStores().speech.getState();
   const isReady = useLaunch();
   useDeviceStatus();
-
-  // The native root view shows during rotation.
-  useEffect(() => {
-    void setBackgroundColorAsync(theme.colors.background);
-  }, [theme]);
+  useNativeTheme();
 
   // A screen stays mounted when it loses focus, so its speech and keyboard would continue.
   function handleNavigation(): void {
