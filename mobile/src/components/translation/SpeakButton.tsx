@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/formatters';
 import type { LocalizedText } from '../../state/sessionStore';
 import { hasVoice } from '../../state/speechStore';
 import { useSpeech, useStores } from '../../state/storeHooks';
-import { OPACITY } from '../../theme/tokens';
 import type { ButtonVariant } from '../controls/buttonVariants';
 import { IconButton } from '../controls/IconButton';
 import { useShowToast } from '../overlays/ToastHost';
@@ -33,17 +32,18 @@ export function SpeakButton({
 
   if (!isAvailable) {
     const hint = t('result.noVoice', { language: formatLanguage(language) });
-    // It reports the disabled state, but stays pressable in order to show the reason.
+    // The disabled button takes no touch, so its parent shows the reason.
     return (
-      <IconButton
-        label={label ?? t('result.speak')}
-        icon="volume-mute"
-        variant={variant}
-        accessibilityState={{ disabled: true }}
-        accessibilityHint={hint}
-        onPress={() => showToast(hint)}
-        style={styles.unavailable}
-      />
+      <Pressable accessible={false} tabIndex={-1} onPress={() => showToast(hint)}>
+        <IconButton
+          label={label ?? t('result.speak')}
+          icon="volume-mute"
+          variant={variant}
+          accessibilityHint={hint}
+          isDisabled
+          style={styles.unavailable}
+        />
+      </Pressable>
     );
   }
   if (isSpeaking) {
@@ -62,12 +62,12 @@ export function SpeakButton({
       icon="volume-high"
       variant={variant}
       // Android keeps a view disabled until the state is explicitly false.
-      accessibilityState={{ disabled: false }}
+      isDisabled={false}
       onPress={() => speakText({ text, language }).catch(() => showToast(t('result.speechFailed')))}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  unavailable: { opacity: OPACITY.disabled },
+  unavailable: { pointerEvents: 'none' },
 });
