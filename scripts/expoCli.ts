@@ -1,6 +1,6 @@
-import { spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
+import { execFile, spawn, type ChildProcess, type ProcessEnvOptions } from 'node:child_process';
 import { resolve } from 'node:path';
+import { promisify } from 'node:util';
 
 export const OFFLINE_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
@@ -10,20 +10,32 @@ export const OFFLINE_ENVIRONMENT = {
 
 type ExpoProject = 'mobile' | 'dev';
 
-/** Starts the Expo CLI for `project`, with no outbound connection. */
-export function startExpo(project: ExpoProject, args: string[], proxyUrl: string): ChildProcess {
-  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
+
+function createProcessOptions(project: ExpoProject, proxyUrl: string): ProcessEnvOptions {
+  return {
     cwd: resolve(__dirname, '..', project),
-    stdio: 'inherit',
     env: { ...process.env, ...OFFLINE_ENVIRONMENT, EXPO_PUBLIC_API_URL: proxyUrl },
+  };
+}
+
+/** Starts the Expo CLI for `project` in this terminal, with no outbound connection. */
+export function startExpo(project: ExpoProject, args: string[], proxyUrl: string): ChildProcess {
+  return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
+    ...createProcessOptions(project, proxyUrl),
+    stdio: 'inherit',
   });
 }
 
+/** Runs the Expo CLI silently. On a failure, the error's message has its standard error. */
 export async function runExpo(
   project: ExpoProject,
   args: string[],
   proxyUrl: string,
 ): Promise<void> {
-  const [exitCode] = await once(startExpo(project, args, proxyUrl), 'exit');
-  if (exitCode !== 0) throw new Error(`expo ${args[0]} exited with status ${exitCode}`);
+  await promisify(execFile)(
+    process.execPath,
+    [EXPO_CLI_PATH, ...args],
+    createProcessOptions(project, proxyUrl),
+  );
 }
