@@ -32,7 +32,7 @@ function extractWords(texts: string[]): string[] {
   return texts.join(' ').match(/\p{L}+/gu) ?? [];
 }
 
-it.each(['arabic-menu', 'english-menu', 'leader-menu'])(
+it.each(['arabic-menu', 'english-menu', 'leader-menu', 'short-item-menu'])(
   'reads each row of %s with its price',
   async (name) => {
     expect(readTexts(await loadFixture(name))).toEqual(readExpectedLines(name));

@@ -20,6 +20,8 @@ const RETRY_CROPS: Partial<CropOptions>[] = [
 const MIN_RETRY_LETTER_COUNT = 3;
 /** A reading is retried only if its mean score exceeds the candidate's clutter times this. */
 const RETRY_SCORE_PER_CLUTTER = 200;
+const MIN_WORD_LENGTH = 5;
+const MIN_SHORT_WORD_SCORE = 60;
 const MIN_CERTAIN_SCORE = 85;
 /** `ara` reads English as a mix of letters, digits and punctuation, or with very low confidence. */
 const MIXED_CHARACTERS_PATTERN = /[^\p{L}\p{M}].|.\p{Nd}/u;
@@ -70,6 +72,13 @@ function retryDoubtfulWords(
       if (words.some((word) => word.text === text)) confirmedTexts.add(text);
     }
     words = mergeWords(words, alternatives, getHeight(candidate.box));
+    // Texture stays a few scattered letters in every crop.
+    if (
+      words.every(
+        ({ letterCount, score }) => letterCount < MIN_WORD_LENGTH && score < MIN_SHORT_WORD_SCORE,
+      )
+    )
+      break;
   }
   return words;
 }

@@ -1,5 +1,6 @@
-import { MIN_LINE_PRIORITY, type LineCandidate } from '../detection/detectLines';
-import { getArea, getHeight, getIntersectionArea, getWidth } from '../geometry';
+import { MAX_CLEAN_CLUTTER, MIN_LINE_PRIORITY, type LineCandidate } from '../detection/detectLines';
+import { getInkDifference } from '../detection/inkContrast';
+import { getArea, getHeight, getHeightRatio, getIntersectionArea, getWidth } from '../geometry';
 import { readCandidate } from './readCandidate';
 import { MIN_DISTINCT_LETTER_COUNT, type PageContext } from './readWords';
 import {
@@ -16,11 +17,11 @@ export interface LineReading extends LineCandidate {
   words: Word[];
 }
 
-const MIN_ASPECT_RATIO = 0.8;
-/** Candidates from this priority are always read. */
+const MIN_ASPECT_RATIO = 0.6;
+/** A cluttered candidate below this priority is weak. All others are always read. */
 const STRONG_PRIORITY = 1500;
-/** Weaker candidates are texture once this many of them in a row have held no text. */
-const MAX_WEAK_FAILURE_COUNT = 10;
+/** Weak candidates are texture once this many of them in a row have held no text. */
+const MAX_WEAK_FAILURE_COUNT = 7;
 /** A candidate is skipped if one reading of this score covers it, or this many of any score. */
 const MIN_FINAL_SCORE = 90;
 const MAX_READING_COUNT = 2;
@@ -35,6 +36,12 @@ const SHORT_TEXT_SCORE = 118;
 const SHORT_TEXT_SCORE_PER_LETTER = 6;
 const SHORT_TEXT_SCORE_PER_CLUTTER = 40;
 
+// A short word needs less proof if it is printed like a line that is certain.
+const MIN_SHORT_WORD_SCORE = 70;
+const MAX_SHORT_WORD_CLUTTER = 0.03;
+const MAX_STYLE_INK_DIFFERENCE = 0.25;
+const MAX_STYLE_HEIGHT_RATIO = 2.2;
+
 /** Tells text from what Tesseract makes of texture. */
 export function isPlausibleText(words: readonly Word[], clutter: number): boolean {
   if (words.some(isReliableWord)) return true;
@@ -46,6 +53,24 @@ export function isPlausibleText(words: readonly Word[], clutter: number): boolea
       SHORT_TEXT_SCORE_PER_CLUTTER * clutter,
   );
   return distinctLetters.size >= MIN_DISTINCT_LETTER_COUNT && getMeanScore(words) >= minScore;
+}
+
+function isShortWordInPageStyle(
+  { words, box, ink, clutter }: LineReading,
+  readings: readonly LineReading[],
+): boolean {
+  return (
+    clutter <= MAX_SHORT_WORD_CLUTTER &&
+    words.some(
+      (word) => isArabicWord(word) && word.letterCount > 1 && word.score >= MIN_SHORT_WORD_SCORE,
+    ) &&
+    readings.some(
+      (line) =>
+        line.words.some(isReliableWord) &&
+        getInkDifference(line.ink, ink) <= MAX_STYLE_INK_DIFFERENCE &&
+        getHeightRatio(line.box, box) <= MAX_STYLE_HEIGHT_RATIO,
+    )
+  );
 }
 
 function isAlreadyRead({ box }: LineCandidate, readings: readonly LineReading[]): boolean {
@@ -67,17 +92,20 @@ export function readLines(
   let weakFailureCount = 0;
   for (const candidate of candidates) {
     const { box, priority, clutter } = candidate;
-    if (priority < MIN_LINE_PRIORITY || weakFailureCount >= MAX_WEAK_FAILURE_COUNT) break;
-    if (getWidth(box) < MIN_ASPECT_RATIO * getHeight(box) || isAlreadyRead(candidate, readings))
-      continue;
+    if (priority < MIN_LINE_PRIORITY) break;
+    const isWeak = priority < STRONG_PRIORITY && clutter >= MAX_CLEAN_CLUTTER;
+    if (isWeak && weakFailureCount >= MAX_WEAK_FAILURE_COUNT) continue;
+    if (getWidth(box) < MIN_ASPECT_RATIO * getHeight(box)) continue;
+    if (isAlreadyRead(candidate, readings)) continue;
     if (context.budget.checkExpired()) break;
     const expectsEnglish = readings.at(-1)?.words.some(isArabicWord) === false;
     const words = trimWords(readCandidate(context, candidate, expectsEnglish));
     if (words.some(isReliableWord)) context.budget.recordProgress();
-    if (isPlausibleText(words, clutter)) {
-      readings.push({ ...candidate, words });
+    const reading = { ...candidate, words };
+    if (isPlausibleText(words, clutter) || isShortWordInPageStyle(reading, readings)) {
+      readings.push(reading);
       weakFailureCount = 0;
-    } else if (priority < STRONG_PRIORITY) {
+    } else if (isWeak) {
       weakFailureCount++;
     }
   }
