@@ -22,6 +22,11 @@ export async function showScreenState(
   const settings = { ...state.storedData?.settings, uiLang: language };
   await openApp(page, state.path, { ...state.storedData, settings });
   await state.prepare?.(page, I18N_INSTANCES[language].t);
+  await waitForAnimations(page);
+}
+
+export async function waitForAnimations(page: Page): Promise<void> {
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.evaluate(() =>
     Promise.allSettled(
       document
