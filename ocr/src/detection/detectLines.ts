@@ -66,7 +66,7 @@ const PASSES_BY_CHANNEL = new Map<Channel, DetectionPass[]>([
   [BLUE_YELLOW, [CHROMA_PASS]],
 ]);
 /** A pass with more pixels is skipped, so only small images are upscaled. */
-const MAX_PASS_PIXEL_COUNT = 4_400_000;
+const MAX_PASS_PIXEL_COUNT = 3_600_000;
 const MIN_FILL_RATIO = 0.08;
 const MAX_CLUTTER = 0.4;
 /** A cluttered candidate below this priority is texture. A clean one may be a single digit. */

@@ -90,7 +90,7 @@ export function measureElongation({ runs, pixelCount }: Component): number {
 function isGlyphLike(component: Component): boolean {
   const { box, pixelCount, contrast } = component;
   return (
-    pixelCount >= Math.max(MIN_PIXEL_COUNT, MIN_FILL_RATIO * getArea(box)) &&
+    pixelCount >= MIN_FILL_RATIO * getArea(box) &&
     getHeight(box) <= MAX_HEIGHT &&
     contrast >= MIN_CONTRAST &&
     (getWidth(box) < MIN_RULE_WIDTH || measureElongation(component) <= MAX_ELONGATION)
@@ -104,6 +104,7 @@ export function findComponents(
   isLight: boolean,
 ): Component[] {
   return groupTouchingRuns(findRuns(image, contrast, isLight))
+    .filter((runs) => countPixels(runs) >= MIN_PIXEL_COUNT)
     .map((runs) => createComponent(runs, image, contrast))
     .filter(isGlyphLike);
 }

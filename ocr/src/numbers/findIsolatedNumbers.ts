@@ -1,5 +1,5 @@
 import { UNREAD_NUMBER } from '../constants';
-import { MAX_CLEAN_CLUTTER, type LineCandidate } from '../detection/detectLines';
+import type { LineCandidate } from '../detection/detectLines';
 import { getInkDifference } from '../detection/inkContrast';
 import {
   alignBox,
@@ -23,9 +23,10 @@ const MAX_ASPECT_RATIO = 14;
 const MIN_RELATIVE_HEIGHT = 0.33;
 const MAX_RELATIVE_HEIGHT = 1.6;
 const MAX_INK_DIFFERENCE = 0.8;
-/** Away from any row of text, only candidates of this priority and height are read. */
+/** Away from any row of text, only prominent candidates are read. */
 const MIN_STANDALONE_PRIORITY = 600;
 const MIN_STANDALONE_HEIGHT = 12;
+const MAX_STANDALONE_CLUTTER = 0.03;
 const MIN_WESTERN_NUMBER_SCORE = 90;
 /** Bars and dots resemble these digits. */
 const AMBIGUOUS_DIGITS = /[01٠١]/g;
@@ -106,12 +107,19 @@ export function findIsolatedNumbers(
     const { box, clutter, priority } = candidate;
     if (clutter > MAX_CLUTTER || getWidth(box) > MAX_ASPECT_RATIO * getHeight(box)) continue;
     const isProminent =
-      clutter < MAX_CLEAN_CLUTTER &&
+      clutter <= MAX_STANDALONE_CLUTTER &&
       priority >= MIN_STANDALONE_PRIORITY &&
       getHeight(box) >= MIN_STANDALONE_HEIGHT;
     if (!isProminent && !isOnRow(candidate)) continue;
     if ([...lines, ...numbers].some((line) => areOverlapping(line.box, box))) continue;
     if (context.budget.checkExpired()) break;
+    // Until one number is found, a cluttered mark is more likely texture than a smudged price.
+    if (
+      numbers.length === 0 &&
+      clutter > MAX_STANDALONE_CLUTTER &&
+      priority < MIN_STANDALONE_PRIORITY
+    )
+      continue;
     const words = readShortText(context, candidate, isArabicPage);
     const reading = readNumbers(context, { ...candidate, words }, isArabicPage);
     (hasNumber(joinWords(reading.words)) ? numbers : otherMarks).push(reading);

@@ -1,4 +1,4 @@
-import { MAX_CLEAN_CLUTTER, MIN_LINE_PRIORITY, type LineCandidate } from '../detection/detectLines';
+import { MIN_LINE_PRIORITY, type LineCandidate } from '../detection/detectLines';
 import { getInkDifference } from '../detection/inkContrast';
 import { getArea, getHeight, getHeightRatio, getIntersectionArea, getWidth } from '../geometry';
 import { readCandidate } from './readCandidate';
@@ -18,7 +18,7 @@ export interface LineReading extends LineCandidate {
 }
 
 const MIN_ASPECT_RATIO = 0.6;
-/** A cluttered candidate below this priority is weak. All others are always read. */
+/** A candidate below this priority is weak, unless it is printed like a line that is certain. */
 const STRONG_PRIORITY = 1500;
 /** Weak candidates are texture once this many of them in a row have held no text. */
 const MAX_WEAK_FAILURE_COUNT = 7;
@@ -55,15 +55,16 @@ export function isPlausibleText(words: readonly Word[], clutter: number): boolea
   return distinctLetters.size >= MIN_DISTINCT_LETTER_COUNT && getMeanScore(words) >= minScore;
 }
 
-function isShortWordInPageStyle(
-  { words, box, ink, clutter }: LineReading,
+function isShortArabicWord(word: Word): boolean {
+  return isArabicWord(word) && word.letterCount > 1 && word.score >= MIN_SHORT_WORD_SCORE;
+}
+
+function matchesPageStyle(
+  { box, ink, clutter }: LineCandidate,
   readings: readonly LineReading[],
 ): boolean {
   return (
     clutter <= MAX_SHORT_WORD_CLUTTER &&
-    words.some(
-      (word) => isArabicWord(word) && word.letterCount > 1 && word.score >= MIN_SHORT_WORD_SCORE,
-    ) &&
     readings.some(
       (line) =>
         line.words.some(isReliableWord) &&
@@ -93,7 +94,8 @@ export function readLines(
   for (const candidate of candidates) {
     const { box, priority, clutter } = candidate;
     if (priority < MIN_LINE_PRIORITY) break;
-    const isWeak = priority < STRONG_PRIORITY && clutter >= MAX_CLEAN_CLUTTER;
+    const isInPageStyle = matchesPageStyle(candidate, readings);
+    const isWeak = priority < STRONG_PRIORITY && !isInPageStyle;
     if (isWeak && weakFailureCount >= MAX_WEAK_FAILURE_COUNT) continue;
     if (getWidth(box) < MIN_ASPECT_RATIO * getHeight(box)) continue;
     if (isAlreadyRead(candidate, readings)) continue;
@@ -101,9 +103,8 @@ export function readLines(
     const expectsEnglish = readings.at(-1)?.words.some(isArabicWord) === false;
     const words = trimWords(readCandidate(context, candidate, expectsEnglish));
     if (words.some(isReliableWord)) context.budget.recordProgress();
-    const reading = { ...candidate, words };
-    if (isPlausibleText(words, clutter) || isShortWordInPageStyle(reading, readings)) {
-      readings.push(reading);
+    if (isPlausibleText(words, clutter) || (isInPageStyle && words.some(isShortArabicWord))) {
+      readings.push({ ...candidate, words });
       weakFailureCount = 0;
     } else if (isWeak) {
       weakFailureCount++;
