@@ -29,6 +29,10 @@ const lightColors = {
   inverseSurface: '#1F2937',
   onInverseSurface: '#F9FAFB',
   inversePrimary: '#8AB8FF',
+  /** Button fills. The dark `surface` and containers are too close in luminance to be stacked. */
+  tonalButton: '#EBF4FF',
+  surfaceButton: '#FFFFFF',
+  neutralButton: '#ECEEF2',
   /** Thumbs of sliders and switches, and the shutter. */
   thumb: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.55)',
@@ -64,6 +68,9 @@ const darkColors: Record<ColorName, string> = {
   inverseSurface: '#F3F4F6',
   onInverseSurface: '#111827',
   inversePrimary: '#1D4ED8',
+  tonalButton: '#243C68',
+  surfaceButton: '#0B1220',
+  neutralButton: '#323E50',
 };
 
 export type ColorScheme = 'light' | 'dark';
@@ -92,7 +99,8 @@ export const SHADOW = {
 
 export const DURATION_MS = { short: 150, medium: 220, long: 300 } as const;
 
-export const OPACITY = { pressed: 0.6, disabled: 0.38 } as const;
+/** `stale` dims a result as far as WCAG AA allows. */
+export const OPACITY = { pressed: 0.6, disabled: 0.38, stale: 0.75 } as const;
 
 export const TOUCH_TARGET_SIZE = 48;
 

@@ -37,7 +37,7 @@ export function Button({
       hitSlop={isCompact ? (TOUCH_TARGET_SIZE - COMPACT_HEIGHT) / 2 : 0}
       style={[
         styles.button,
-        isCompact && styles.compact,
+        isCompact ? styles.compact : styles.regular,
         { backgroundColor: colors[background] },
         style,
       ]}
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.sheet,
   },
+  regular: { minWidth: 2 * TOUCH_TARGET_SIZE },
   compact: { minHeight: COMPACT_HEIGHT, paddingHorizontal: SPACING.md },
   label: { flexShrink: 1 },
 });

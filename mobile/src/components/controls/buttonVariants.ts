@@ -2,9 +2,9 @@ import type { ColorName } from '../../theme/tokens';
 
 export const BUTTON_VARIANTS = {
   filled: { background: 'primary', foreground: 'onPrimary' },
-  tonal: { background: 'primaryContainer', foreground: 'primary' },
-  surface: { background: 'surface', foreground: 'primary' },
-  neutral: { background: 'surfaceInset', foreground: 'text' },
+  tonal: { background: 'tonalButton', foreground: 'primary' },
+  surface: { background: 'surfaceButton', foreground: 'primary' },
+  neutral: { background: 'neutralButton', foreground: 'text' },
   active: { background: 'accentContainer', foreground: 'accent' },
   destructive: { background: 'errorContainer', foreground: 'error' },
   plain: { background: 'transparent', foreground: 'primary' },

@@ -3,12 +3,12 @@ import { THEMES } from '../tokens';
 const WCAG_AA_RATIO = 4.5;
 
 const BACKGROUNDS_BY_FOREGROUND = {
-  text: ['background', 'surface', 'surfaceInset', 'navigationBarBackground'],
+  text: ['background', 'surface', 'surfaceInset', 'navigationBarBackground', 'neutralButton'],
   textSecondary: ['background', 'surface', 'surfaceInset', 'primaryContainer', 'accentContainer'],
-  primary: ['background', 'surface', 'primaryContainer'],
+  primary: ['background', 'surface', 'primaryContainer', 'tonalButton', 'surfaceButton'],
   accent: ['surface', 'accentContainer'],
-  warning: ['surface', 'warningContainer'],
-  error: ['surface', 'errorContainer'],
+  warning: ['surface', 'warningContainer', 'surfaceButton'],
+  error: ['surface', 'errorContainer', 'surfaceButton'],
   onPrimary: ['primary'],
   onAccent: ['accent'],
   onDanger: ['danger'],

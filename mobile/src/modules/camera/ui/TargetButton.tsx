@@ -64,7 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: '45%',
     minHeight: TOUCH_TARGET_SIZE - 2 * SPACING.xs,
     marginHorizontal: SPACING.sm,
-    backgroundColor: colors.primaryContainer,
+    backgroundColor: colors.tonalButton,
   },
   name: { flexShrink: 1 },
 }));

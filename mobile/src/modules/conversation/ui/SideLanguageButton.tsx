@@ -76,7 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingStart: SPACING.md,
     paddingEnd: SPACING.sm,
     borderRadius: RADIUS.sheet,
-    backgroundColor: colors.navigationBarBackground,
+    backgroundColor: colors.surfaceButton,
   },
   name: { flexShrink: 1 },
 }));

@@ -133,6 +133,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,
-    backgroundColor: colors.primaryContainer,
+    backgroundColor: colors.tonalButton,
   },
 }));
