@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { IconButton } from '../controls/IconButton';
+import { DisabledGroupContext, IconButton } from '../controls/IconButton';
 import { AppText } from '../text/AppText';
 import { ResultActions } from './ResultActions';
 import type { Translation } from '../../state/historyEntry';
@@ -39,22 +39,24 @@ export function ResultBody({
   const isBackTranslationOpen = !isPending && backTranslated === translation;
   const areActionsFirst = translation.sourceText.length > MAX_LENGTH_BEFORE_ACTIONS;
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isStale ? OPACITY.disabled : 1, { duration: DURATION_MS.short }),
+    opacity: withTiming(isStale ? OPACITY.stale : 1, { duration: DURATION_MS.short }),
   }));
 
   const actions = (
-    <View aria-hidden={isPending} style={isPending && styles.inactive}>
-      <ResultActions translation={translation} canStar={!isUnchanged} {...starProps}>
-        {!isUnchanged && (
-          <IconButton
-            label={t('translate.backTranslate')}
-            icon="repeat-outline"
-            color={isBackTranslationOpen ? 'accent' : 'primary'}
-            aria-expanded={isBackTranslationOpen}
-            onPress={() => setBackTranslated(isBackTranslationOpen ? null : translation)}
-          />
-        )}
-      </ResultActions>
+    <View aria-hidden={isPending}>
+      <DisabledGroupContext value={isPending}>
+        <ResultActions translation={translation} canStar={!isUnchanged} {...starProps}>
+          {!isUnchanged && (
+            <IconButton
+              label={t('translate.backTranslate')}
+              icon="repeat-outline"
+              color={isBackTranslationOpen ? 'accent' : 'primary'}
+              aria-expanded={isBackTranslationOpen}
+              onPress={() => setBackTranslated(isBackTranslationOpen ? null : translation)}
+            />
+          )}
+        </ResultActions>
+      </DisabledGroupContext>
     </View>
   );
 
@@ -80,5 +82,4 @@ export function ResultBody({
 
 const styles = StyleSheet.create({
   text: { flexGrow: 1 },
-  inactive: { opacity: OPACITY.disabled, pointerEvents: 'none' },
 });

@@ -61,8 +61,6 @@ export function SpeakButton({
       label={label ?? t('result.speak')}
       icon="volume-high"
       variant={variant}
-      // Android keeps a view disabled until the state is explicitly false.
-      isDisabled={false}
       onPress={() => speakText({ text, language }).catch(() => showToast(t('result.speechFailed')))}
     />
   );

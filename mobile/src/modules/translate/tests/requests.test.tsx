@@ -105,6 +105,15 @@ test('a stale result stays visible without its actions', async () => {
   expect(screen.queryByRole('button', { name: 'Copy' })).toBeNull();
 });
 
+test('the actions of a stale result are disabled', async () => {
+  await renderApp();
+  await typeText('Good morning');
+
+  await typeText('Good morning, Sara', 100);
+
+  expect(screen.getByLabelText('Copy', { includeHiddenElements: true })).toBeDisabled();
+});
+
 test('the result is announced', async () => {
   await renderApp();
 
