@@ -8,7 +8,7 @@ import { IconButton } from '../controls/IconButton';
 import { AppText } from '../text/AppText';
 import { useSideInset } from './useSideInset';
 
-const HEADER_HEIGHT = 56;
+export const HEADER_HEIGHT = 56;
 
 export interface ScreenHeaderProps {
   title: string;

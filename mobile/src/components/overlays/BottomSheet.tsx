@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { DURATION_MS, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { IconButton } from '../controls/IconButton';
+import { HEADER_HEIGHT } from '../layout/ScreenHeader';
 import { useSideInset } from '../layout/useSideInset';
 import { AppText } from '../text/AppText';
 import { ModalLayer, type ModalLayerProps } from './ModalLayer';
@@ -28,8 +29,11 @@ interface BottomSheetProps extends ModalLayerProps {
 export function BottomSheet(props: BottomSheetProps): ReactNode {
   const { isOpen, title, onClose, isRotated } = props;
   const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  // In landscape, the keyboard leaves no room to keep the screen's header uncovered.
+  const topGap = height > width ? HEADER_HEIGHT : SPACING.md;
   const insetStyle = {
-    paddingTop: useSafeAreaInsets().top + SPACING.xxxl,
+    paddingTop: useSafeAreaInsets().top + topGap,
     paddingHorizontal: useSideInset(),
   };
   return (
