@@ -38,7 +38,7 @@ export const translate = defineStrings({
     en: 'Nothing on this device matches',
     ar: 'لا يوجد على جهازك ما يطابق النص',
   },
-  noDeviceMatchMessage: {
+  waitingForConnection: {
     en: 'Your text will be translated as soon as you are back online.',
     ar: 'سنترجم نصّك فور عودة الاتصال.',
   },

@@ -31,6 +31,7 @@ export function PhotoResultView({ result, onPickSource }: PhotoResultViewProps):
       {isUncertain ? (
         <UncertainSourcePrompt
           bestGuess={result.bestGuess}
+          isCompact
           onSelect={onPickSource}
           onShowAll={openPicker}
         />

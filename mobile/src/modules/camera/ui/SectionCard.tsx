@@ -66,7 +66,11 @@ function SectionContent({ page, status }: SectionContentProps): ReactNode {
         </Card>
       );
     case 'uncertain-source':
-      return <PhotoResultView result={status} onPickSource={pickSource} />;
+      return (
+        <Card>
+          <PhotoResultView result={status} onPickSource={pickSource} />
+        </Card>
+      );
     case 'translated':
     case 'unchanged':
       return (

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { NavigationRow } from '../../../components/layout/NavigationRow';
 import { openFromTranslate } from '../../../components/translation/contentLinks';
 import {
   DictionaryEntryRow,
@@ -13,6 +14,7 @@ import {
 import { useFormatters } from '../../../i18n/formatters';
 import { getSourceLanguage, type Translation } from '../../../state/historyEntry';
 import { useHistory } from '../../../state/storeHooks';
+import { useIsTwoColumn } from '../../../theme/useIsTwoColumn';
 import { findDeviceMatches, findWordEntries } from '../logic/findDeviceMatches';
 import { RowSection } from './RowSection';
 
@@ -29,19 +31,7 @@ export function DeviceMatchSection({
   const { words, phrases, historyEntries } = findDeviceMatches(text, entries);
 
   if (words.length + phrases.length + historyEntries.length === 0) {
-    return (
-      isOffline && (
-        <EmptyState
-          icon="albums-outline"
-          title={t('translate.noDeviceMatchTitle')}
-          message={t('translate.noDeviceMatchMessage')}
-          action={{
-            label: t('translate.browsePhrases'),
-            onPress: () => router.navigate('/phrases'),
-          }}
-        />
-      )
-    );
+    return isOffline && <NoDeviceMatch />;
   }
   return (
     <RowSection title={t('translate.onThisDevice')}>
@@ -59,6 +49,28 @@ export function DeviceMatchSection({
         />
       ))}
     </RowSection>
+  );
+}
+
+function NoDeviceMatch(): ReactNode {
+  const { t } = useTranslation();
+  const isTwoColumn = useIsTwoColumn();
+  const title = t('translate.noDeviceMatchTitle');
+  const label = t('translate.browsePhrases');
+  const openPhrases = (): void => router.navigate('/phrases');
+
+  // With two columns, the result placeholder already shows the message.
+  return isTwoColumn ? (
+    <RowSection title={title}>
+      <NavigationRow icon="albums-outline" title={label} onPress={openPhrases} />
+    </RowSection>
+  ) : (
+    <EmptyState
+      icon="albums-outline"
+      title={title}
+      message={t('translate.waitingForConnection')}
+      action={{ label, onPress: openPhrases }}
+    />
   );
 }
 

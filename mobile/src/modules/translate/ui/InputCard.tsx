@@ -105,8 +105,9 @@ function CharacterCounter({ controller }: InputCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.md },
-  card: { flexGrow: 1, paddingBottom: SPACING.md },
-  inputRow: { flexGrow: 1, flexDirection: 'row' },
+  // Beside a long result, an unlimited card would move the counter and microphone out of view.
+  card: { flexGrow: 1, maxHeight: 560, paddingBottom: SPACING.md },
+  inputRow: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
   // The height limit keeps the result in view above the keyboard.
   input: { flex: 1, minHeight: 108, maxHeight: 200 },
   tallInput: { maxHeight: 480 },
@@ -116,6 +117,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: SPACING.sm,
   },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

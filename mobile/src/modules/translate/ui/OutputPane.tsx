@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { LanguagePicker } from '../../../components/languages/LanguagePicker';
+import { Card } from '../../../components/layout/Card';
 import { TranslationFailure } from '../../../components/translation/TranslationFailure';
 import { UncertainSourcePrompt } from '../../../components/translation/UncertainSourcePrompt';
 import { useSetting } from '../../../state/storeHooks';
+import { SPACING } from '../../../theme/tokens';
 import { useIsTwoColumn } from '../../../theme/useIsTwoColumn';
 import type { TranslateController } from '../logic/TranslateController';
 import { ResultCard, ResultPlaceholder } from './ResultCard';
@@ -29,24 +31,33 @@ export function OutputPane({ controller, style }: OutputPaneProps): ReactNode {
     switch (status.kind) {
       case 'empty':
       case 'offline':
-        return isTwoColumn && <ResultPlaceholder />;
+        return isTwoColumn && <ResultPlaceholder isOffline={status.kind === 'offline'} />;
       case 'failed':
-        return <TranslationFailure onRetry={() => controller.translateNow()} />;
+        return (
+          <>
+            <TranslationFailure onRetry={() => controller.translateNow()} />
+            {isTwoColumn && <ResultPlaceholder />}
+          </>
+        );
       case 'uncertain-source':
         return (
-          <UncertainSourcePrompt
-            bestGuess={status.bestGuess}
-            onSelect={confirmSource}
-            onShowAll={openPicker}
-          />
+          <Card style={styles.prompt}>
+            <UncertainSourcePrompt
+              bestGuess={status.bestGuess}
+              onSelect={confirmSource}
+              onShowAll={openPicker}
+            />
+          </Card>
         );
       case 'script-mismatch':
         return (
-          <ScriptMismatchPrompt
-            source={source}
-            suggestedPair={status.suggestedPair}
-            onAccept={(pair) => controller.changePair(pair)}
-          />
+          <Card style={styles.prompt}>
+            <ScriptMismatchPrompt
+              source={source}
+              suggestedPair={status.suggestedPair}
+              onAccept={(pair) => controller.changePair(pair)}
+            />
+          </Card>
         );
       case 'translating':
       case 'translated':
@@ -58,7 +69,7 @@ export function OutputPane({ controller, style }: OutputPaneProps): ReactNode {
   const content = renderStatus();
   return (
     <>
-      {content && <View style={style}>{content}</View>}
+      {content && <View style={[styles.pane, style]}>{content}</View>}
       <LanguagePicker
         isOpen={isPickerOpen}
         title={t('languages.translateFrom')}
@@ -70,3 +81,8 @@ export function OutputPane({ controller, style }: OutputPaneProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pane: { gap: SPACING.md },
+  prompt: { flexGrow: 1 },
+});

@@ -70,13 +70,17 @@ export function ResultCard({ controller, onChangeSource }: ResultCardProps): Rea
 }
 
 /** Fills the second column of a wide window while there is no result. */
-export function ResultPlaceholder(): ReactNode {
+export function ResultPlaceholder({ isOffline = false }: { isOffline?: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <Card variant="tinted" style={[styles.card, styles.placeholder]}>
-      <Icon name="language-outline" size={40} color="primary" />
+      <Icon
+        name={isOffline ? 'cloud-offline-outline' : 'language-outline'}
+        size={40}
+        color="primary"
+      />
       <AppText color="onPrimaryContainer" isCentered>
-        {t('translate.resultPlaceholder')}
+        {t(isOffline ? 'translate.waitingForConnection' : 'translate.resultPlaceholder')}
       </AppText>
     </Card>
   );

@@ -1,22 +1,25 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/layout/Card';
 import { RowGroup } from '../../../components/layout/RowGroup';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { SPACING } from '../../../theme/tokens';
-import { useIsTwoColumn } from '../../../theme/useIsTwoColumn';
+
+const MIN_GRID_WIDTH = 1000;
 
 interface RowSectionProps extends PropsWithChildren {
   title: string;
   action?: ReactNode;
 }
 
-/** Rows in one card on a phone, and three cards across on a tablet. */
+/** Rows in one card, or three cards across if each can be as wide as on a phone. */
 export function RowSection({ title, action, children }: RowSectionProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const isGrid = width / fontScale >= MIN_GRID_WIDTH;
   return (
     <View>
       <SectionHeader title={title} action={action} />
-      {useIsTwoColumn() ? (
+      {isGrid ? (
         <View style={styles.grid}>
           {Children.map(children, (row) => (
             <View style={styles.cell}>

@@ -3,7 +3,7 @@ import type { LanguagePair } from '@mafhoom/common/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
-import { PromptCard } from '../../../components/translation/PromptCard';
+import { LanguagePrompt } from '../../../components/translation/LanguagePrompt';
 import { useFormatters } from '../../../i18n/formatters';
 
 interface ScriptMismatchPromptProps {
@@ -27,11 +27,11 @@ export function ScriptMismatchPrompt({
           target: formatLanguage(suggestedPair.target),
         });
   return (
-    <PromptCard
+    <LanguagePrompt
       title={t('translate.mismatchTitle', { language: formatLanguage(source) })}
       message={t('translate.mismatchMessage')}
     >
       <Button label={label} onPress={() => onAccept(suggestedPair)} />
-    </PromptCard>
+    </LanguagePrompt>
   );
 }

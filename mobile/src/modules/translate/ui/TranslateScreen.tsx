@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../../components/controls/IconButton';
 import { ConnectionBanner } from '../../../components/feedback/ConnectionBanner';
 import { Screen } from '../../../components/layout/Screen';
@@ -13,10 +13,15 @@ import { LanguageBar } from './LanguageBar';
 import { OutputPane } from './OutputPane';
 import { RelatedContent } from './RelatedContent';
 
+/** Minimum height of the input and result columns, as a fraction of the window height. */
+const COLUMN_HEIGHT_FRACTION = 0.36;
+
 export function TranslateScreen(): ReactNode {
   const { t } = useTranslation();
   const controller = useTranslateController();
   const isTwoColumn = useIsTwoColumn();
+  const minHeight = Math.round(useWindowDimensions().height * COLUMN_HEIGHT_FRACTION);
+  const paneStyle = isTwoColumn && { flex: 1, minHeight };
   return (
     <Screen title={t('titles.app')} actions={<HeaderActions />}>
       <ScrollView
@@ -28,8 +33,8 @@ export function TranslateScreen(): ReactNode {
         <ConnectionBanner />
         <LanguageBar controller={controller} />
         <View style={[styles.panes, isTwoColumn && styles.columns]}>
-          <InputCard controller={controller} style={isTwoColumn && styles.column} />
-          <OutputPane controller={controller} style={isTwoColumn && styles.column} />
+          <InputCard controller={controller} style={paneStyle} />
+          <OutputPane controller={controller} style={paneStyle} />
         </View>
         <RelatedContent controller={controller} />
       </ScrollView>
@@ -62,5 +67,4 @@ const styles = StyleSheet.create({
   wideContent: { gap: SPACING.lg, padding: SPACING.xxl },
   panes: { gap: SPACING.md },
   columns: { flexDirection: 'row', gap: SPACING.lg },
-  column: { flex: 1, minHeight: 300 },
 });

@@ -2,18 +2,18 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { useAnnouncement } from '../feedback/useAnnouncement';
-import { Card } from '../layout/Card';
 import { IconTile } from '../layout/IconTile';
 import { AppText } from '../text/AppText';
 
-export function PromptCard({
+/** A question about the language of a text. `children` are the buttons that answer it. */
+export function LanguagePrompt({
   title,
   message,
   children,
 }: PropsWithChildren<{ title: string; message: string }>): ReactNode {
   useAnnouncement(title);
   return (
-    <Card style={styles.card}>
+    <View style={styles.prompt}>
       <View style={styles.header}>
         <IconTile icon="help" tone="warning" />
         <View style={styles.labels}>
@@ -26,12 +26,12 @@ export function PromptCard({
         </View>
       </View>
       <View style={styles.options}>{children}</View>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: SPACING.md },
+  prompt: { gap: SPACING.md },
   header: { flexDirection: 'row', gap: SPACING.md },
   labels: { flex: 1 },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
