@@ -9,6 +9,8 @@ import {
   tapButton,
   toggleScanMode,
 } from '../support/cameraSteps';
+import { PHOTO_TRANSLATIONS } from './photoTranslations';
+import { routeTranslations } from './sampleTranslations';
 import type { ScreenState } from './ScreenState';
 
 const MENU_PATH = getFixturePath('arabic-menu');
@@ -104,16 +106,15 @@ const albumSteps: Record<string, Prepare> = {
   review: (page, t) => reviewPhoto(page, t),
   'review-scan': reviewScan,
   async sentence(page, t) {
-    await page.route('**/translate', (route) =>
-      route.fulfill({ json: { text: 'Chicken kabsa 37', detectedLang: 'ar', confidence: 1 } }),
-    );
+    await routeTranslations(page, PHOTO_TRANSLATIONS);
     await reviewPhoto(page, t);
     await tapButton(page, /^كبسة/);
     await waitForResult(page, t);
   },
   async 'sentence-longest'(page, t) {
+    await routeTranslations(page, PHOTO_TRANSLATIONS);
     await reviewPhoto(page, t, getFixturePath('arabic-page'));
-    await page.getByTestId('page-viewport').getByRole('button').nth(2).tap();
+    await tapButton(page, t('camera.recognized'));
     await waitForResult(page, t);
   },
   async 'sentence-uncertain-source'(page, t) {
@@ -135,11 +136,13 @@ const albumSteps: Record<string, Prepare> = {
     await page.getByRole('dialog').waitFor();
   },
   async 'translate-page'(page, t) {
+    await routeTranslations(page, PHOTO_TRANSLATIONS);
     await reviewPhoto(page, t, getFixturePath('bilingual-sign'));
     await tapButton(page, t('camera.translatePage'));
     await waitForResult(page, t);
   },
   async 'translate-all'(page, t) {
+    await routeTranslations(page, PHOTO_TRANSLATIONS);
     await reviewScan(page, t);
     await tapButton(page, t('camera.translateAll'));
     await page.getByRole('button', { name: t('camera.copyAll') }).waitFor();

@@ -1,10 +1,15 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { getHalf, getMic, openLanguagePicker, speakNextLine } from '../support/conversationSteps';
+import { routeTranslations } from './sampleTranslations';
 import type { ScreenState } from './ScreenState';
 
 const CONSENT_GIVEN = { settings: { isRemoteRecognitionAccepted: true } };
 const FIRST_LINE = /Where is the station\?|إلى الأمام مباشرة/;
+const LONG_TURN_TRANSLATIONS = {
+  ['إلى الأمام مباشرة إلى اليمين على الرحب والسعة '.repeat(4).trim()]:
+    'Straight ahead, to the right. You are welcome. '.repeat(4).trim(),
+};
 
 function createState(
   name: string,
@@ -38,7 +43,14 @@ function getDictationButton(page: Page, t: TFunction) {
 export const conversationStates: ScreenState[] = [
   createState('first-use'),
   createState('turns', exchangeTurns),
-  createState('longest', exchangeTurns, 'long'),
+  createState(
+    'longest',
+    async (page) => {
+      await routeTranslations(page, LONG_TURN_TRANSLATIONS);
+      await exchangeTurns(page);
+    },
+    'long',
+  ),
   createState('short-landscape', async (page) => {
     await page.setViewportSize({ width: 844, height: 390 });
     await exchangeTurns(page);

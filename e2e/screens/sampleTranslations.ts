@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createFavourite, createHistoryEntry, type StoredData } from '../../dev/src/sampleData';
+import { createStubTranslation } from '../../dev/src/stubs/stubEngine';
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -43,7 +44,7 @@ export const SAMPLE_HISTORY = {
   favourites: [createFavourite('translation', entries[0].id)],
 } satisfies StoredData;
 
-/** Replaces the stub engine's output with readable text, keyed by source text. */
+/** Replaces the stub engine's output with readable text, keyed by source text or sentence. */
 export async function routeTranslations(
   page: Page,
   translations: Record<string, string>,
@@ -51,7 +52,11 @@ export async function routeTranslations(
   await page.route('**/translate', async (route) => {
     const response = await route.fetch();
     const json = await response.json();
-    const text = translations[route.request().postDataJSON().text] ?? json.text;
+    const request = route.request().postDataJSON();
+    let text: string = translations[request.text] ?? json.text;
+    for (const [sentence, translation] of Object.entries(translations)) {
+      text = text.replaceAll(createStubTranslation(sentence, request.target), translation);
+    }
     await route.fulfill({ response, json: { ...json, text } });
   });
 }

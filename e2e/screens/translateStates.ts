@@ -5,6 +5,8 @@ import type { ScreenState } from './ScreenState';
 
 const QUESTION = 'Could you recommend a good restaurant near the hotel?';
 const ARABIC_QUESTION = 'هل يمكنك أن ترشّح لي مطعمًا جيدًا بالقرب من الفندق؟';
+const ARABIC_SENTENCES = 'هل الفطور مشمول؟ أين المحطة؟ ';
+const KEYBOARD_HEIGHT = 320;
 
 function enterText(page: Page, t: TFunction, text: string) {
   return page.getByRole('textbox', { name: t('translate.inputLabel') }).fill(text);
@@ -15,6 +17,14 @@ async function translateText(page: Page, t: TFunction, text: string) {
   await page.getByRole('button', { name: t('result.copy') }).waitFor();
 }
 
+async function translateQuestion(page: Page, t: TFunction) {
+  await routeTranslations(page, {
+    [QUESTION]: ARABIC_QUESTION,
+    [ARABIC_QUESTION]: 'Can you recommend a good restaurant close to the hotel?',
+  });
+  await translateText(page, t, QUESTION);
+}
+
 export const translateStates: ScreenState[] = [
   { name: 'translate-first-use', path: '/' },
   { name: 'translate-recent', path: '/', storedData: SAMPLE_HISTORY },
@@ -23,11 +33,7 @@ export const translateStates: ScreenState[] = [
     path: '/',
     storedData: SAMPLE_HISTORY,
     async prepare(page, t) {
-      await routeTranslations(page, {
-        [QUESTION]: ARABIC_QUESTION,
-        [ARABIC_QUESTION]: 'Can you recommend a good restaurant close to the hotel?',
-      });
-      await translateText(page, t, QUESTION);
+      await translateQuestion(page, t);
       await page.getByRole('button', { name: t('translate.backTranslate') }).tap();
       await page.getByText('Can you recommend').waitFor();
     },
@@ -40,7 +46,7 @@ export const translateStates: ScreenState[] = [
   {
     name: 'translate-longest',
     path: '/',
-    prepare: (page, t) => translateText(page, t, 'هل الفطور مشمول؟ أين المحطة؟ '.repeat(400)),
+    prepare: (page, t) => translateText(page, t, ARABIC_SENTENCES.repeat(400)),
   },
   {
     name: 'translate-loading',
@@ -48,6 +54,40 @@ export const translateStates: ScreenState[] = [
     async prepare(page, t) {
       await page.route('**/translate', () => {});
       await enterText(page, t, QUESTION);
+    },
+  },
+  {
+    name: 'translate-stale-result',
+    path: '/',
+    async prepare(page, t) {
+      await translateQuestion(page, t);
+      await page.route('**/translate', () => {});
+      await enterText(page, t, 'Could you recommend a good café?');
+      await page.locator('[aria-busy=true]').waitFor();
+    },
+  },
+  {
+    name: 'translate-chunk-progress',
+    path: '/',
+    async prepare(page, t) {
+      const lastSentence = 'شكرًا على مساعدتك.';
+      await page.route('**/translate', async (route) => {
+        if (!route.request().postDataJSON().text.endsWith(lastSentence)) await route.continue();
+      });
+      await enterText(page, t, ARABIC_SENTENCES.repeat(40) + lastSentence);
+      await page.locator('[role=progressbar][aria-valuenow="50"]').waitFor();
+    },
+  },
+  {
+    name: 'translate-keyboard-open',
+    path: '/',
+    async prepare(page, t) {
+      const { width, height } = await page.evaluate(() => ({
+        width: innerWidth,
+        height: innerHeight,
+      }));
+      await page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
+      await translateQuestion(page, t);
     },
   },
   {
@@ -112,5 +152,4 @@ export const translateStates: ScreenState[] = [
       await page.getByRole('dialog').waitFor();
     },
   },
-  { name: 'not-found', path: '/missing' },
 ];
