@@ -29,7 +29,7 @@ const environmentSchema = z.object({
   PORT: integerSchema.min(0).max(65_535).default(8787),
   MODELS_DIRECTORY: z.string().default(DEFAULT_MODELS_DIRECTORY),
   MODELS_BASE_URL: z.url({ protocol: /^https?$/ }).default(MOZILLA_MODELS_URL),
-  WORKER_COUNT: integerSchema.min(1).default(7),
+  WORKER_COUNT: integerSchema.min(1).default(8),
   MAX_LENGTH_FACTOR: z.coerce.number().min(1).max(10).default(3),
   RATE_LIMIT_PER_MINUTE: integerSchema.min(1).default(600),
   TRUSTED_PROXY_COUNT: integerSchema.min(0).default(0),

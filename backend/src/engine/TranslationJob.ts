@@ -10,10 +10,10 @@ export interface Sentence {
 }
 
 /**
- * About four sentences and 0.4 s of one core, which is how long a short request or an abort can
- * wait for a worker. Batches of twice the size are less than 10% faster.
+ * About three sentences and 0.4 s of one core, which is how long a short request or an abort can
+ * wait for a worker. Larger batches are no faster per sentence.
  */
-export const MAX_BATCH_TOKEN_COUNT = 200;
+export const MAX_BATCH_TOKEN_COUNT = 160;
 
 /** The end token, and the fixed work per sentence. */
 const SENTENCE_OVERHEAD_TOKEN_COUNT = 2;
