@@ -26,11 +26,15 @@ export function hasLetter(text: string): boolean {
   return /\p{L}/u.test(text);
 }
 
+export function findLetterScript(letter: string): Script | null {
+  return SCRIPTS.find((script) => SCRIPT_PATTERNS[script].test(letter)) ?? null;
+}
+
 /** Letters of scripts that no supported language uses are not counted. */
 export function countLettersByScript(text: string): Map<Script, number> {
   const letterCounts = new Map<Script, number>();
   for (const letter of text.match(/\p{L}/gu) ?? []) {
-    const script = SCRIPTS.find((candidate) => SCRIPT_PATTERNS[candidate].test(letter));
+    const script = findLetterScript(letter);
     if (script) letterCounts.set(script, (letterCounts.get(script) ?? 0) + 1);
   }
   return letterCounts;

@@ -1,11 +1,11 @@
 import { getScriptDirection, type TextDirection } from '@mafhoom/common/languages';
-import { findDominantScript } from '@mafhoom/common/text/scripts';
+import { findLetterScript } from '@mafhoom/common/text/scripts';
 
 const DIRECTION_MARKS: Record<TextDirection, string> = { ltr: '\u200E', rtl: '\u200F' };
 const DIRECTION_SAMPLE_LENGTH = 200;
 
 function getFirstLetterDirection(text: string): TextDirection | null {
-  const script = findDominantScript(/\p{L}/u.exec(text)?.[0] ?? '');
+  const script = findLetterScript(/\p{L}/u.exec(text)?.[0] ?? '');
   return script && getScriptDirection(script);
 }
 

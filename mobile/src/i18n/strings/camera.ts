@@ -79,7 +79,7 @@ export const camera = defineStrings({
   },
   noTextMessage: {
     en: 'The camera reads Arabic, Latin, Chinese, Japanese, Korean and Devanagari script.',
-    ar: 'تقرأ الكاميرا الحروف العربية واللاتينية والصينية واليابانية والكورية والديوناغارية (الهندية).',
+    ar: 'تقرأ الكاميرا الحروف العربية واللاتينية والصينية واليابانية والكورية والديفاناغارية (الهندية).',
   },
   failedTitle: { en: 'Could not read this photo', ar: 'تعذّرت قراءة الصورة' },
   failedMessage: {
