@@ -155,6 +155,7 @@ export class TranslateController {
   ): void {
     if (partialResult.text === '' || partialResult.isSourceUncertain) return;
     const translation = createTranslation(request, partialResult, this.origin);
+    this.savePair({ source: request.source, target: partialResult.target });
     this.store.setState({ status: { kind: 'translating', progress }, translation });
   }
 

@@ -66,6 +66,19 @@ describe('equal source and target', () => {
     expect(getButton('Translate to: English')).toBeOnTheScreen();
   });
 
+  test('a long text switches the target with its first chunk', async () => {
+    const { proxy } = await renderApp();
+    proxy.delayMs = 1000;
+
+    await typeText(
+      Array.from({ length: 400 }, (_, index) => `الغرفة ${index} شاغرة.`).join(' '),
+      2600,
+    );
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+    expect(getButton('Translate to: English')).toBeOnTheScreen();
+  });
+
   test('a picked source shows the text unchanged with a note, and sends nothing', async () => {
     const { proxy } = await renderWithPair('fr', 'fr');
 
