@@ -1,7 +1,6 @@
 import { LANGUAGES, type TextDirection } from '@mafhoom/common/languages';
 import { splitSentences } from '@mafhoom/common/text/splitSentences';
 
-import { UNREAD_NUMBER } from '../constants';
 import { convertBoxToFrame } from '../geometry';
 import { sumBy } from '../statistics';
 import type { TextBlock, TextLine } from '../types';
@@ -81,28 +80,15 @@ function createSegments(
   });
 }
 
-/** The question mark of `UNREAD_NUMBER` ends no sentence. */
-function splitRecognizedSentences(text: string): string[] {
-  let endIndex = 0;
-  return splitSentences(text.replaceAll(UNREAD_NUMBER, '0'.repeat(UNREAD_NUMBER.length))).map(
-    ({ length }) => {
-      endIndex += length;
-      return text.slice(endIndex - length, endIndex);
-    },
-  );
-}
-
 function splitParagraph(rows: readonly Row[]): Segment[] {
   if (rows.length > 1)
     return createSegments(
       rows.map(({ line }) => line),
-      splitRecognizedSentences,
+      splitSentences,
     );
   const [{ line, prices }] = rows;
   if (prices.length === 0) {
-    return createSegments([line], (text) =>
-      splitBilingualLine(text).flatMap(splitRecognizedSentences),
-    );
+    return createSegments([line], (text) => splitBilingualLine(text).flatMap(splitSentences));
   }
   const sign = line.direction === 'rtl' ? -1 : 1;
   const cells = [line, ...prices].sort((a, b) => sign * (a.box.left - b.box.left));
