@@ -14,7 +14,7 @@ export interface ModelDemand {
 }
 
 /** About 10 s of work, so that an accepted request completes before its timeout. */
-export const MAX_PENDING_TOKENS_PER_CORE = 30 * MAX_BATCH_TOKEN_COUNT;
+export const MAX_PENDING_TOKENS_PER_CORE = 35 * MAX_BATCH_TOKEN_COUNT;
 
 /** A job of one batch may exceed the limit by this factor, so long texts cannot exclude it. */
 const SHORT_JOB_LIMIT_FACTOR = 1.25;

@@ -13,7 +13,7 @@ export interface Sentence {
  * About three sentences and 0.4 s of one core, which is how long a short request or an abort can
  * wait for a worker. Larger batches are no faster per sentence.
  */
-export const MAX_BATCH_TOKEN_COUNT = 160;
+export const MAX_BATCH_TOKEN_COUNT = 140;
 
 /** The end token, and the fixed work per sentence. */
 const SENTENCE_OVERHEAD_TOKEN_COUNT = 2;
