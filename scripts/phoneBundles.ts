@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { runExpo } from './expoCli';
 
-export const EXPORT_DIRECTORY = resolve(__dirname, '../mobile/dist');
+const EXPORT_DIRECTORY = resolve(__dirname, '../mobile/dist');
 
 const PLATFORMS = ['ios', 'android'] as const;
 /** Satisfies the release check on the proxy's URL. Nothing connects to it. */
