@@ -23,9 +23,10 @@ export async function exportPhoneBundles(): Promise<PhoneBundle[]> {
   // The Hermes compiler has no build for Linux on Arm.
   const bytecodeArgs =
     process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  // Metro shares its cache between checkouts, and caches a DOM component's entry with its path.
   await runExpo(
     'mobile',
-    ['export', '--source-maps', '--output-dir', EXPORT_DIRECTORY, ...bytecodeArgs],
+    ['export', '--clear', '--source-maps', '--output-dir', EXPORT_DIRECTORY, ...bytecodeArgs],
     PLACEHOLDER_PROXY_URL,
   );
   const { fileMetadata }: ExportMetadata = JSON.parse(
