@@ -51,5 +51,4 @@ export const detectResponseSchema = z.object({ lang: z.string(), confidence: con
 
 export type TranslateRequest = z.infer<typeof translateRequestSchema>;
 export type TranslateResponse = z.infer<typeof translateResponseSchema>;
-export type DetectRequest = z.infer<typeof detectRequestSchema>;
 export type DetectResponse = z.infer<typeof detectResponseSchema>;
